@@ -1,0 +1,218 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"push_token" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"role" text NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"auth_provider" text NOT NULL,
+	"password_hash" text,
+	"oidc_issuer" text,
+	"oidc_subject" text,
+	"notification_settings" jsonb DEFAULT '{"boardUpdates":true,"listingAlerts":true,"inviteJoined":true,"unreadEmails":true}'::jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "activity_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"platform" text NOT NULL,
+	"listing_id" text,
+	"reaction_value" text,
+	"at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "board_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"collaboration_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"sequence_number" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"text" text,
+	"listing_id" text,
+	"saved_search_id" uuid,
+	"media_key" uuid,
+	"media_mime" text,
+	"media" jsonb,
+	"reply_to_item_id" uuid,
+	"reaction_value" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"edited_at" timestamp(3) with time zone,
+	"deleted_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "board_members" (
+	"collaboration_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_read_sequence_number" integer DEFAULT 0 NOT NULL,
+	"is_muted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "board_members_collaboration_id_user_id_pk" PRIMARY KEY("collaboration_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "collaborations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"client_user_id" uuid,
+	"member_state" text DEFAULT 'invited' NOT NULL,
+	"invite_channel" text NOT NULL,
+	"invite_delivery_state" text NOT NULL,
+	"invite_token" text NOT NULL,
+	"invited_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"joined_at" timestamp(3) with time zone,
+	"deleted_at" timestamp(3) with time zone,
+	"last_activity_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"board_revision" integer DEFAULT 0 NOT NULL,
+	"last_sequence_number" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"preferences" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"user_id" uuid,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" text PRIMARY KEY NOT NULL,
+	"is_available" boolean DEFAULT true NOT NULL,
+	"mls_number" text,
+	"status" text NOT NULL,
+	"price" double precision NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"beds" integer,
+	"baths" double precision,
+	"sqft" integer,
+	"type" text NOT NULL,
+	"tax_annual" double precision,
+	"hoa_monthly" double precision,
+	"photos" text[] DEFAULT '{}' NOT NULL,
+	"video_url" text,
+	"tour_url" text,
+	"description" text DEFAULT '' NOT NULL,
+	"office_name" text,
+	"rating" double precision,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"mime" text NOT NULL,
+	"file_name" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"width" integer,
+	"height" integer,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"ref_type" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"collaboration_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"alert_count" integer DEFAULT 1 NOT NULL,
+	"read_at" timestamp(3) with time zone,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"user_id" uuid NOT NULL,
+	"listing_id" text NOT NULL,
+	"value" text NOT NULL,
+	"source" text NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "reactions_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"collaboration_id" uuid,
+	"name" text NOT NULL,
+	"filters" jsonb NOT NULL,
+	"area_label" text,
+	"alerts_on" boolean NOT NULL,
+	"last_checked_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "voice_notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"audio_key" uuid NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"state" text NOT NULL,
+	"transcript" text,
+	"extracted" jsonb,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_items" ADD CONSTRAINT "board_items_collaboration_id_collaborations_id_fk" FOREIGN KEY ("collaboration_id") REFERENCES "public"."collaborations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_items" ADD CONSTRAINT "board_items_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_items" ADD CONSTRAINT "board_items_media_key_media_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_members" ADD CONSTRAINT "board_members_collaboration_id_collaborations_id_fk" FOREIGN KEY ("collaboration_id") REFERENCES "public"."collaborations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_members" ADD CONSTRAINT "board_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collaborations" ADD CONSTRAINT "collaborations_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collaborations" ADD CONSTRAINT "collaborations_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collaborations" ADD CONSTRAINT "collaborations_client_user_id_users_id_fk" FOREIGN KEY ("client_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_collaboration_id_collaborations_id_fk" FOREIGN KEY ("collaboration_id") REFERENCES "public"."collaborations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_notes" ADD CONSTRAINT "voice_notes_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_notes" ADD CONSTRAINT "voice_notes_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_notes" ADD CONSTRAINT "voice_notes_audio_key_media_key_fk" FOREIGN KEY ("audio_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_token_hash_key" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_push_token_key" ON "sessions" USING btree ("push_token");--> statement-breakpoint
+CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_email_key" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_oidc_identity_key" ON "users" USING btree ("oidc_issuer","oidc_subject");--> statement-breakpoint
+CREATE INDEX "activity_events_contact_idx" ON "activity_events" USING btree ("contact_id","at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "board_items_sequence_key" ON "board_items" USING btree ("collaboration_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "board_items_revision_idx" ON "board_items" USING btree ("collaboration_id","revision");--> statement-breakpoint
+CREATE UNIQUE INDEX "collaborations_open_contact_key" ON "collaborations" USING btree ("contact_id") WHERE "collaborations"."deleted_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "collaborations_invite_token_key" ON "collaborations" USING btree ("invite_token");--> statement-breakpoint
+CREATE INDEX "collaborations_contact_idx" ON "collaborations" USING btree ("contact_id");--> statement-breakpoint
+CREATE INDEX "collaborations_agent_idx" ON "collaborations" USING btree ("agent_id");--> statement-breakpoint
+CREATE INDEX "collaborations_client_idx" ON "collaborations" USING btree ("client_user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "contacts_email_key" ON "contacts" USING btree ("agent_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "contacts_phone_key" ON "contacts" USING btree ("agent_id","phone");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_board_key" ON "notifications" USING btree ("user_id","collaboration_id") WHERE "notifications"."type" = 'board_update';--> statement-breakpoint
+CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "saved_searches_owner_idx" ON "saved_searches" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "saved_searches_collaboration_idx" ON "saved_searches" USING btree ("collaboration_id");--> statement-breakpoint
+CREATE INDEX "voice_notes_contact_idx" ON "voice_notes" USING btree ("contact_id");--> statement-breakpoint
+CREATE INDEX "voice_notes_audio_idx" ON "voice_notes" USING btree ("audio_key");

@@ -1,0 +1,27 @@
+import type {Config} from '../config';
+import type {SocketServer} from '../plugins/sockets';
+import {createSmtpEmailSender, type EmailSender} from './email';
+import {createSocketPushSender, type PushSender} from './push';
+import {createGatewaySmsSender, type SmsSender} from './sms';
+
+/** Null means that the operator has not configured the integration. */
+export interface Integrations {
+  createPushSender: (sockets: SocketServer) => PushSender;
+  emailSender: EmailSender | null;
+  smsSender: SmsSender | null;
+}
+
+export function createIntegrations(config: Config): Integrations {
+  const emailFrom =
+    config.EMAIL_FROM ??
+    `Porchnote <no-reply@${new URL(config.PUBLIC_URL).hostname}>`;
+  return {
+    createPushSender: createSocketPushSender,
+    emailSender: config.SMTP_URL
+      ? createSmtpEmailSender(config.SMTP_URL, emailFrom)
+      : null,
+    smsSender: config.SMS_GATEWAY_URL
+      ? createGatewaySmsSender(config.SMS_GATEWAY_URL, config.SMS_GATEWAY_TOKEN)
+      : null,
+  };
+}

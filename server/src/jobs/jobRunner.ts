@@ -1,0 +1,55 @@
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type Runner,
+  type Task,
+} from 'graphile-worker';
+import type {ServerContext} from '../context';
+import {unwrapQueryError} from '../database/databaseErrors';
+import type {JobDefinition} from './job';
+
+const JOB_CONCURRENCY = 4;
+
+const JOBS: JobDefinition[] = [];
+
+function createTask(context: ServerContext, job: JobDefinition): Task {
+  return (payload, helpers) =>
+    job.run(context, payload, helpers).catch(error => {
+      // The runner logs and stores the message of the error that it receives.
+      throw unwrapQueryError(error);
+    });
+}
+
+export function startJobRunner(context: ServerContext): Promise<Runner> {
+  return run({
+    pgPool: context.database.$client,
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    logger: new Logger(
+      () => (level, message) =>
+        context.logger[level === 'error' ? 'error' : 'debug'](message),
+    ),
+    taskList: Object.fromEntries(
+      JOBS.map(job => [job.name, createTask(context, job)]),
+    ),
+    parsedCronItems: parseCronItems(
+      JOBS.flatMap(({name, schedule}) =>
+        schedule
+          ? [
+              {
+                task: name,
+                match: schedule,
+                options: {
+                  backfillPeriod: 0,
+                  maxAttempts: 1,
+                  jobKey: name,
+                  queueName: name,
+                },
+              },
+            ]
+          : [],
+      ),
+    ),
+  });
+}

@@ -1,0 +1,76 @@
+import helmet from '@fastify/helmet';
+import {API_PREFIX} from '@porchnote/contracts';
+import Fastify from 'fastify';
+import type {Config} from './config';
+import type {HttpServer, ServerContext} from './context';
+import type {Database} from './database/connection';
+import {
+  registerConfigRoute,
+  registerHealthRoute,
+} from './features/system/routes';
+import type {Integrations} from './integrations';
+import {
+  createAuthenticator,
+  registerAuthentication,
+} from './plugins/authentication';
+import {registerErrorHandler, sendError} from './plugins/errorHandler';
+import {createLoggerOptions} from './plugins/logging';
+import {registerOpenApi} from './plugins/openApi';
+import {registerRateLimit} from './plugins/rateLimit';
+import {parseQueryString, registerSerialization} from './plugins/serialization';
+import {createSocketServer} from './plugins/sockets';
+
+export interface ServerDependencies {
+  config: Config;
+  database: Database;
+  integrations: Integrations;
+}
+
+export interface BuiltServer {
+  server: HttpServer;
+  context: ServerContext;
+}
+
+function registerApiRoutes(api: HttpServer, context: ServerContext): void {
+  registerConfigRoute(api, context);
+}
+
+/** Builds the HTTP and socket server. It neither listens nor runs jobs. */
+export async function buildServer({
+  config,
+  database,
+  integrations,
+}: ServerDependencies): Promise<BuiltServer> {
+  const server: HttpServer = Fastify({
+    logger: createLoggerOptions(config),
+    trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,
+    frameworkErrors: sendError,
+    routerOptions: {querystringParser: parseQueryString, maxParamLength: 1000},
+  });
+  const authenticateSession = createAuthenticator(database);
+  const sockets = createSocketServer(server, authenticateSession);
+  const context: ServerContext = {
+    config,
+    database,
+    integrations,
+    sockets,
+    logger: server.log,
+    pushSender: integrations.createPushSender(sockets),
+  };
+
+  registerSerialization(server);
+  registerErrorHandler(server);
+  await server.register(helmet);
+  await registerRateLimit(server, config);
+
+  registerHealthRoute(server, context);
+  await server.register(
+    async api => {
+      registerAuthentication(api, authenticateSession);
+      await registerOpenApi(api);
+      registerApiRoutes(api, context);
+    },
+    {prefix: API_PREFIX},
+  );
+  return {server, context};
+}

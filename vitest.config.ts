@@ -1,0 +1,12 @@
+import {defineConfig} from 'vitest/config';
+import {APP_PATH_ALIAS} from './dev/pathAliases.ts';
+
+export default defineConfig({
+  resolve: {alias: [APP_PATH_ALIAS]},
+  test: {
+    include: ['test/{contracts,server,sync}/**/*.test.ts'],
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    expect: {poll: {timeout: 15_000, interval: 20}},
+  },
+});
