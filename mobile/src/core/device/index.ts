@@ -1,0 +1,18 @@
+export type * from './Device';
+export type * from './addressBook';
+export type * from './audio';
+export type * from './crashReporter';
+export type * from './files';
+export type * from './links';
+export type * from './location';
+export type * from './notifications';
+export type * from './permissions';
+export type * from './pickers';
+export type * from './push';
+export type * from './sharing';
+export type * from './singleSignOn';
+export type * from './storage';
+export type * from './subscription';
+export type * from './systemState';
+export type * from './views';
+export * from './deviceContext';

@@ -1,0 +1,69 @@
+import type {
+  ListingFilters,
+  ReactionSource,
+  SsoProfile,
+  SsoTokens,
+} from '@porchnote/contracts';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+/** A client has Feed and an agent has Contacts; the other tabs are common. */
+export type TabRoutes = {
+  Feed: undefined;
+  Collaborations: undefined;
+  Contacts: undefined;
+  Search: undefined;
+  SavedSearches: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: {inviteToken?: string} | undefined;
+  SignUp:
+    | {inviteToken?: string; sso?: {tokens: SsoTokens; profile: SsoProfile}}
+    | undefined;
+  ForgotPassword: {email?: string} | undefined;
+  ResetPassword: {resetToken: string};
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Notifications: undefined;
+  EditProfile: undefined;
+
+  /** Without `inviteToken` the screen asks for a pasted link. */
+  JoinInvite: {inviteToken?: string} | undefined;
+  Invite: {contactId: string};
+
+  Board: {collaborationId: string};
+  BoardSearch: {collaborationId: string};
+  /** A read-only view of one item among its neighbours. */
+  BoardExcerpt: {collaborationId: string; sequenceNumber: number};
+  PhotoViewer: {collaborationId: string; itemId: string};
+
+  ContactDetail: {contactId: string};
+  ContactEditor: {contactId?: string} | undefined;
+  ContactImport: undefined;
+  /** Without `voiceNoteId` the screen records a new note. */
+  VoiceNote: {contactId: string; voiceNoteId?: string};
+
+  /** `collaborationId` is the board that the user came from. */
+  Listing: {
+    listingId: string;
+    source: ReactionSource;
+    collaborationId?: string;
+  };
+  SearchResults:
+    {savedSearchId: string} | {title: string; filters: ListingFilters};
+  SavedSearchEditor:
+    | {savedSearchId: string}
+    | {filters: ListingFilters; areaLabel: string | null}
+    | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
