@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './board';
 export * from './collaborations';
+export * from './contactImport';
 export * from './contacts';
 export * from './endpoint';
 export * from './endpoints';
