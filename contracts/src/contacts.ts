@@ -16,6 +16,7 @@ import {
   timestampSchema,
 } from './fields';
 import {reactionValueSchema} from './listings';
+import {removeDuplicateLabels} from './text';
 
 export const MAX_IMPORT_CONTACT_COUNT = 10_000;
 
@@ -57,7 +58,11 @@ const contactFieldsSchema = z.object({
   name: nameSchema,
   email: optionalEmailSchema,
   phone: optionalPhoneSchema,
-  tags: z.array(tagSchema).max(20, 'too_many').optional(),
+  tags: z
+    .array(tagSchema)
+    .max(20, {error: 'too_many', abort: true})
+    .overwrite(removeDuplicateLabels)
+    .optional(),
   preferences: preferencesSchema.optional(),
 });
 

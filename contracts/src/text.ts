@@ -23,3 +23,11 @@ export function foldForSearch(text: string): string {
     .replace(/[‘’]/g, "'")
     .toLowerCase();
 }
+
+/** Keeps the first of the labels that differ only in case. */
+export function removeDuplicateLabels(labels: string[]): string[] {
+  const keys = labels.map(label => label.toLowerCase());
+  return labels.filter(
+    (label, index) => keys.indexOf(label.toLowerCase()) === index,
+  );
+}

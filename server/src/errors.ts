@@ -39,3 +39,14 @@ export function requireRow<Row>(
 
 /** A fault in the operator's settings. Its message is one sentence and is printed without a stack trace. */
 export class StartupError extends Error {}
+
+/** Returns `integration`, or throws the 501 that names the variable which configures it. */
+export function requireIntegration<Integration>(
+  integration: Integration | null,
+  variableName: string,
+): Integration {
+  if (integration === null) {
+    throw new ApiError('not_configured', `${variableName} is not set`);
+  }
+  return integration;
+}

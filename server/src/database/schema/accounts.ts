@@ -60,3 +60,15 @@ export const sessions = pgTable(
     index('sessions_user_idx').on(table.userId),
   ],
 );
+
+export const passwordResets = pgTable(
+  'password_resets',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  table => [index('password_resets_user_idx').on(table.userId)],
+);

@@ -4,6 +4,7 @@ export * from './boardItems';
 export * from './collaborations';
 export * from './columns';
 export * from './contacts';
+export * from './inviteSends';
 export * from './listings';
 export * from './media';
 export * from './notifications';
