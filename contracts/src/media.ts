@@ -9,6 +9,9 @@ export const MAX_PHOTO_SIDE_PIXELS = 2048;
 export const mediaKindSchema = z.enum(['photo', 'file', 'audio']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 
+const mediaVariantSchema = z.enum(['original', 'thumbnail']);
+export type MediaVariant = z.infer<typeof mediaVariantSchema>;
+
 export const mediaDetailsSchema = z.object({
   fileName: z.string(),
   byteCount: countSchema,
@@ -43,7 +46,9 @@ export const mediaEndpoints = {
       summary: 'Download the bytes, with Range support',
       params: z.object({mediaKey: idSchema}),
       querystring: z.object({
-        variant: z.enum(['original', 'thumbnail']).default('original'),
+        variant: mediaVariantSchema
+          .default('original')
+          .describe('Only a photo has a thumbnail, which is a JPEG'),
       }),
       response: {},
     },

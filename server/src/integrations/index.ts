@@ -1,6 +1,7 @@
 import type {Config} from '../config';
 import type {SocketServer} from '../plugins/sockets';
 import {createSmtpEmailSender, type EmailSender} from './email';
+import {createDiskMediaStorage, type MediaStorage} from './mediaStorage';
 import {createSocketPushSender, type PushSender} from './push';
 import {createGatewaySmsSender, type SmsSender} from './sms';
 
@@ -8,6 +9,7 @@ import {createGatewaySmsSender, type SmsSender} from './sms';
 export interface Integrations {
   createPushSender: (sockets: SocketServer) => PushSender;
   emailSender: EmailSender | null;
+  mediaStorage: MediaStorage;
   smsSender: SmsSender | null;
 }
 
@@ -20,6 +22,7 @@ export function createIntegrations(config: Config): Integrations {
     emailSender: config.SMTP_URL
       ? createSmtpEmailSender(config.SMTP_URL, emailFrom)
       : null,
+    mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
     smsSender: config.SMS_GATEWAY_URL
       ? createGatewaySmsSender(config.SMS_GATEWAY_URL, config.SMS_GATEWAY_TOKEN)
       : null,

@@ -41,6 +41,9 @@ export const collaborations = pgTable(
     lastActivityAt: isoTimestamp().notNull().default(NOW),
     boardRevision: integer().notNull().default(0),
     lastSequenceNumber: integer().notNull().default(0),
+    // Stored so that a list of boards counts no items. They change only under this row's lock.
+    agentUnreadCount: integer().notNull().default(0),
+    clientUnreadCount: integer().notNull().default(0),
   },
   table => [
     uniqueIndex('collaborations_open_contact_key')
@@ -65,6 +68,9 @@ export const boardMembers = pgTable(
       .references(() => users.id),
     lastReadSequenceNumber: integer().notNull().default(0),
     isMuted: boolean().notNull().default(false),
+    /** The last item that an unread-message email has announced. */
+    lastEmailedSequenceNumber: integer().notNull().default(0),
+    lastEmailAttemptAt: isoTimestamp(),
   },
   table => [primaryKey({columns: [table.collaborationId, table.userId]})],
 );
