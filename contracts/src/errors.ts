@@ -18,6 +18,7 @@ export const STATUS_BY_ERROR_CODE = {
   invite_expired: 410,
   reset_token_expired: 410,
   too_large: 413,
+  range_not_satisfiable: 416,
   rate_limited: 429,
   invite_limit_reached: 429,
   internal_error: 500,

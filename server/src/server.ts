@@ -4,6 +4,11 @@ import Fastify from 'fastify';
 import type {Config} from './config';
 import type {HttpServer, ServerContext} from './context';
 import type {Database} from './database/connection';
+import {registerBoardRoutes} from './features/board/routes';
+import {registerBoardSocketHandlers} from './features/board/socketHandlers';
+import {registerCollaborationRoutes} from './features/collaborations/routes';
+import {registerMediaRoutes} from './features/media/routes';
+import {registerNotificationRoutes} from './features/notifications/routes';
 import {
   registerConfigRoute,
   registerHealthRoute,
@@ -33,6 +38,10 @@ export interface BuiltServer {
 
 function registerApiRoutes(api: HttpServer, context: ServerContext): void {
   registerConfigRoute(api, context);
+  registerBoardRoutes(api, context);
+  registerCollaborationRoutes(api, context);
+  registerMediaRoutes(api, context);
+  registerNotificationRoutes(api, context);
 }
 
 /** Builds the HTTP and socket server. It neither listens nor runs jobs. */
@@ -63,6 +72,7 @@ export async function buildServer({
   await server.register(helmet);
   await registerRateLimit(server, config);
 
+  registerBoardSocketHandlers(context, authenticateSession);
   registerHealthRoute(server, context);
   await server.register(
     async api => {

@@ -2,12 +2,14 @@ import {mkdir, readdir, rename, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
 import type {MediaVariant} from '@porchnote/contracts';
 
+export type VariantPaths = Record<MediaVariant, string>;
+
 export interface MediaStorage {
   getFilePath(mediaKey: string, variant?: MediaVariant): string;
-  /** `writeFiles` names each file after its variant. The files are kept only if it resolves. */
+  /** `writeFiles` gets paths in a staging directory. Its files are kept only if it resolves. */
   storeFiles<Result>(
     mediaKey: string,
-    writeFiles: (stagingDirectory: string) => Promise<Result>,
+    writeFiles: (paths: VariantPaths) => Promise<Result>,
   ): Promise<Result>;
   removeFiles(mediaKeys: string[]): Promise<void>;
   /** Removes the staging directories that a killed process left before `cutoffTime`. */
@@ -33,7 +35,10 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
       const stagingDirectory = path.join(stagingRoot, mediaKey);
       await mkdir(stagingDirectory, {recursive: true});
       try {
-        const result = await writeFiles(stagingDirectory);
+        const result = await writeFiles({
+          original: path.join(stagingDirectory, 'original'),
+          thumbnail: path.join(stagingDirectory, 'thumbnail'),
+        });
         await mkdir(path.dirname(getDirectory(mediaKey)), {recursive: true});
         await rename(stagingDirectory, getDirectory(mediaKey));
         return result;

@@ -7,11 +7,13 @@ import {
 } from 'graphile-worker';
 import type {ServerContext} from '../context';
 import {unwrapQueryError} from '../database/databaseErrors';
+import {mediaCleanupJob} from '../features/media/cleanupJob';
+import {unreadEmailJob} from '../features/notifications/unreadEmailJob';
 import type {JobDefinition} from './job';
 
 const JOB_CONCURRENCY = 4;
 
-const JOBS: JobDefinition[] = [];
+const JOBS: JobDefinition[] = [mediaCleanupJob, unreadEmailJob];
 
 function createTask(context: ServerContext, job: JobDefinition): Task {
   return (payload, helpers) =>

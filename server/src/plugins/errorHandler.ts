@@ -1,4 +1,6 @@
+import type {ErrorCode} from '@porchnote/contracts';
 import type {
+  FastifyBaseLogger,
   FastifyError,
   FastifyInstance,
   FastifyReply,
@@ -8,6 +10,10 @@ import {isDatabaseUnavailable} from '../database/databaseErrors';
 import {ApiError} from '../errors';
 
 const MAX_REPORTED_FIELD_COUNT = 20;
+const ERROR_CODE_BY_STATUS: Record<number, ErrorCode> = {
+  413: 'too_large',
+  416: 'range_not_satisfiable',
+};
 
 function createValidationError({
   validation = [],
@@ -32,8 +38,7 @@ function createValidationError({
   );
 }
 
-/** Maps any error to one that is safe to send to a client. */
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
@@ -43,7 +48,7 @@ export function toApiError(error: unknown): ApiError {
   }
   if (statusCode < 500) {
     return new ApiError(
-      statusCode === 413 ? 'too_large' : 'invalid_request',
+      ERROR_CODE_BY_STATUS[statusCode] ?? 'invalid_request',
       message,
     );
   }
@@ -55,16 +60,29 @@ export function toApiError(error: unknown): ApiError {
     : new ApiError('internal_error', 'The server failed to handle the request');
 }
 
+/** Logs a server fault, and maps any error to one that is safe to send to a client. */
+export function reportError(
+  logger: FastifyBaseLogger,
+  error: unknown,
+): ApiError {
+  const apiError = toApiError(error);
+  if (apiError.statusCode >= 500) {
+    logger.error({err: error}, 'Request failed');
+  }
+  return apiError;
+}
+
 export function sendError(
   error: unknown,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const apiError = toApiError(error);
-  if (apiError.statusCode >= 500) {
-    request.log.error({err: error}, 'Request failed');
-  }
-  reply.status(apiError.statusCode).send(apiError.toResponse());
+  const apiError = reportError(request.log, error);
+  // A download that fails has already set its own type.
+  reply
+    .status(apiError.statusCode)
+    .type('application/json')
+    .send(apiError.toResponse());
 }
 
 export function registerErrorHandler(server: FastifyInstance): void {

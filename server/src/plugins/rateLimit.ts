@@ -3,6 +3,10 @@ import type {FastifyInstance} from 'fastify';
 import type {Config} from '../config';
 import {ApiError} from '../errors';
 
+export function isExemptFromLimits(config: Config, ipAddress: string): boolean {
+  return config.RATE_LIMIT_ALLOW_LIST.includes(ipAddress);
+}
+
 /** A route opts in with `config.rateLimit`. */
 export async function registerRateLimit(
   server: FastifyInstance,
@@ -10,7 +14,7 @@ export async function registerRateLimit(
 ): Promise<void> {
   await server.register(rateLimit, {
     global: false,
-    allowList: request => config.RATE_LIMIT_ALLOW_LIST.includes(request.ip),
+    allowList: request => isExemptFromLimits(config, request.ip),
     errorResponseBuilder: (_request, {max, after}) =>
       new ApiError(
         'rate_limited',

@@ -5,7 +5,7 @@ import type {
 import type {FastifyInstance} from 'fastify';
 import {Server, type Socket} from 'socket.io';
 import type {AuthenticatedSession, Authenticator} from './authentication';
-import {toApiError} from './errorHandler';
+import {reportError} from './errorHandler';
 
 // Clients send only collaboration ids.
 const MAX_CLIENT_PACKET_BYTES = 16 * 1024;
@@ -51,7 +51,7 @@ export function createSocketServer(
       );
       next();
     } catch (error) {
-      const response = toApiError(error).toResponse();
+      const response = reportError(server.log, error).toResponse();
       next(Object.assign(new Error(response.message), {data: response}));
     }
   });
@@ -61,6 +61,10 @@ export function createSocketServer(
       getUserRoom(socket.data.userId),
       getSessionRoom(socket.data.sessionId),
     ]);
+    // A session that ended during the handshake did not find this socket in its room.
+    authenticateSession(socket.handshake.headers.authorization).catch(() =>
+      socket.conn.close(),
+    );
   });
 
   // Closing the transports, unlike a Socket.IO disconnect, lets clients reconnect to the next process.

@@ -28,7 +28,7 @@ export type ItemIdentity = Pick<
   BoardItem,
   'id' | 'collaborationId' | 'authorId'
 >;
-type ItemValues = ItemIdentity & Pick<BoardItem, 'kind'> & ItemContent;
+export type ItemValues = ItemIdentity & Pick<BoardItem, 'kind'> & ItemContent;
 
 const {placeholder} = sql;
 

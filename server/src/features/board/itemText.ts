@@ -9,6 +9,12 @@ const MAX_PREVIEW_LENGTH = 160;
 type TextSource = Pick<BoardItem, 'kind'> &
   Partial<Pick<BoardItem, 'text' | 'media' | 'reactionValue'>>;
 
+export function replaceBlankWithNull(
+  text: string | null | undefined,
+): string | null {
+  return text?.trim() ? text : null;
+}
+
 export function formatSearchText({text, media}: TextSource): string {
   return foldForSearch(`${text ?? ''} ${media?.fileName ?? ''}`);
 }
