@@ -5,7 +5,7 @@ import {normalizeLine, removeUnstorableCharacters} from './text';
 
 export const MAX_NAME_LENGTH = 100;
 export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 256;
+export const MAX_PASSWORD_LENGTH = 256;
 
 export const idSchema = z.guid().toLowerCase();
 export const timestampSchema = z.iso.datetime();

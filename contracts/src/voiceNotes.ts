@@ -9,6 +9,7 @@ import {
 } from './fields';
 
 export const MAX_VOICE_NOTE_SECONDS = 300;
+export const MAX_TRANSCRIPT_LENGTH = 20_000;
 
 /** The states `recording` and `uploading` exist only on the phone, before the server has the note. */
 export const voiceNoteSchema = z.object({
@@ -25,7 +26,7 @@ export const voiceNoteSchema = z.object({
 export type VoiceNote = z.infer<typeof voiceNoteSchema>;
 
 export const voiceNoteTextSchema = z.object({
-  transcript: createTextSchema(20_000),
+  transcript: createTextSchema(MAX_TRANSCRIPT_LENGTH),
   extracted: preferencesSchema,
 });
 

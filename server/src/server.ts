@@ -4,15 +4,24 @@ import Fastify from 'fastify';
 import type {Config} from './config';
 import type {HttpServer, ServerContext} from './context';
 import type {Database} from './database/connection';
+import {registerActivityRoutes} from './features/activity/routes';
+import {registerPasswordResetRoutes} from './features/auth/passwordResetRoutes';
+import {registerAuthRoutes} from './features/auth/routes';
+import {registerSsoRoutes} from './features/auth/ssoRoutes';
 import {registerBoardRoutes} from './features/board/routes';
 import {registerBoardSocketHandlers} from './features/board/socketHandlers';
 import {registerCollaborationRoutes} from './features/collaborations/routes';
+import {registerContactRoutes} from './features/contacts/routes';
+import {registerInviteRoutes} from './features/invites/routes';
 import {registerMediaRoutes} from './features/media/routes';
 import {registerNotificationRoutes} from './features/notifications/routes';
+import {registerPageRoutes} from './features/pages/routes';
 import {
   registerConfigRoute,
   registerHealthRoute,
 } from './features/system/routes';
+import {registerUserRoutes} from './features/users/routes';
+import {registerVoiceNoteRoutes} from './features/voiceNotes/routes';
 import type {Integrations} from './integrations';
 import {
   createAuthenticator,
@@ -38,6 +47,14 @@ export interface BuiltServer {
 
 function registerApiRoutes(api: HttpServer, context: ServerContext): void {
   registerConfigRoute(api, context);
+  registerAuthRoutes(api, context);
+  registerSsoRoutes(api, context);
+  registerPasswordResetRoutes(api, context);
+  registerUserRoutes(api, context);
+  registerContactRoutes(api, context);
+  registerActivityRoutes(api, context);
+  registerInviteRoutes(api, context);
+  registerVoiceNoteRoutes(api, context);
   registerBoardRoutes(api, context);
   registerCollaborationRoutes(api, context);
   registerMediaRoutes(api, context);
@@ -74,6 +91,7 @@ export async function buildServer({
 
   registerBoardSocketHandlers(context, authenticateSession);
   registerHealthRoute(server, context);
+  await server.register(pages => registerPageRoutes(pages, context));
   await server.register(
     async api => {
       registerAuthentication(api, authenticateSession);

@@ -7,13 +7,24 @@ import {
 } from 'graphile-worker';
 import type {ServerContext} from '../context';
 import {unwrapQueryError} from '../database/databaseErrors';
+import {
+  deleteExpiredRowsJob,
+  sendPasswordResetJob,
+} from '../features/auth/jobs';
 import {mediaCleanupJob} from '../features/media/cleanupJob';
 import {unreadEmailJob} from '../features/notifications/unreadEmailJob';
+import {transcriptionJob} from '../features/voiceNotes/transcriptionJob';
 import type {JobDefinition} from './job';
 
 const JOB_CONCURRENCY = 4;
 
-const JOBS: JobDefinition[] = [mediaCleanupJob, unreadEmailJob];
+const JOBS: JobDefinition[] = [
+  deleteExpiredRowsJob,
+  sendPasswordResetJob,
+  transcriptionJob,
+  mediaCleanupJob,
+  unreadEmailJob,
+];
 
 function createTask(context: ServerContext, job: JobDefinition): Task {
   return (payload, helpers) =>

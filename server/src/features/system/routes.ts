@@ -22,7 +22,7 @@ export function registerConfigRoute(
       isEmailAvailable: integrations.emailSender !== null,
       isSmsAvailable: integrations.smsSender !== null,
       isListingFeedAvailable: config.LISTING_FEED_URL !== undefined,
-      isTranscriptionAvailable: config.TRANSCRIPTION_URL !== undefined,
+      isTranscriptionAvailable: integrations.transcriber !== null,
       singleSignOn:
         config.OIDC_ISSUER && config.OIDC_CLIENT_ID
           ? {issuer: config.OIDC_ISSUER, clientId: config.OIDC_CLIENT_ID}
