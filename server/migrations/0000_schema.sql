@@ -109,16 +109,6 @@ CREATE TABLE "invite_sends" (
 	"sent_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "listing_areas" (
-	"kind" text NOT NULL,
-	"search_key" text NOT NULL,
-	"label" text NOT NULL,
-	"listing_count" integer NOT NULL,
-	"lat" double precision NOT NULL,
-	"lng" double precision NOT NULL,
-	"bbox" double precision[] NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "listing_sync_state" (
 	"feed_id" text PRIMARY KEY NOT NULL,
 	"synced_until" timestamp(3) with time zone,
@@ -180,6 +170,24 @@ CREATE TABLE "notifications" (
 	"alert_count" integer DEFAULT 1 NOT NULL,
 	"read_at" timestamp(3) with time zone,
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "gazetteer_places" (
+	"search_key" text NOT NULL,
+	"label" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"population" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listing_areas" (
+	"search_key" text NOT NULL,
+	"label" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"bbox" double precision[] NOT NULL,
+	"kind" text NOT NULL,
+	"listing_count" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "reactions" (
@@ -260,14 +268,15 @@ CREATE INDEX "collaborations_client_idx" ON "collaborations" USING btree ("clien
 CREATE UNIQUE INDEX "contacts_email_key" ON "contacts" USING btree ("agent_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_phone_key" ON "contacts" USING btree ("agent_id","phone");--> statement-breakpoint
 CREATE INDEX "contacts_name_idx" ON "contacts" USING btree ("agent_id","folded_name","id");--> statement-breakpoint
-CREATE INDEX "listing_areas_search_idx" ON "listing_areas" USING btree ("search_key" text_pattern_ops);--> statement-breakpoint
-CREATE INDEX "listing_areas_size_idx" ON "listing_areas" USING btree ("kind","listing_count");--> statement-breakpoint
 CREATE INDEX "listings_recency_idx" ON "listings" USING btree ("updated_at","id","lat","lng","status","type","price","beds","baths") WHERE "listings"."is_available";--> statement-breakpoint
 CREATE INDEX "listings_position_idx" ON "listings" USING btree ("lat","lng","status","type","price","beds","baths","updated_at","id") WHERE "listings"."is_available";--> statement-breakpoint
 CREATE INDEX "listings_address_idx" ON "listings" USING btree ("address_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "listings_mls_idx" ON "listings" USING btree ("mls_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_board_key" ON "notifications" USING btree ("user_id","collaboration_id") WHERE "notifications"."type" = 'board_update';--> statement-breakpoint
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "gazetteer_places_search_idx" ON "gazetteer_places" USING btree ("search_key" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "listing_areas_search_idx" ON "listing_areas" USING btree ("search_key" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "listing_areas_size_idx" ON "listing_areas" USING btree ("kind","listing_count");--> statement-breakpoint
 CREATE INDEX "saved_searches_owner_idx" ON "saved_searches" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "saved_searches_collaboration_idx" ON "saved_searches" USING btree ("collaboration_id");--> statement-breakpoint
 CREATE INDEX "voice_notes_contact_idx" ON "voice_notes" USING btree ("contact_id");--> statement-breakpoint

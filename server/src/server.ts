@@ -16,6 +16,10 @@ import {registerInviteRoutes} from './features/invites/routes';
 import {registerMediaRoutes} from './features/media/routes';
 import {registerNotificationRoutes} from './features/notifications/routes';
 import {registerPageRoutes} from './features/pages/routes';
+import {registerListingRoutes} from './features/listings/routes';
+import {registerPlaceRoutes} from './features/places/routes';
+import {registerReactionRoutes} from './features/reactions/routes';
+import {registerSavedSearchRoutes} from './features/searches/routes';
 import {
   registerConfigRoute,
   registerHealthRoute,
@@ -47,6 +51,10 @@ export interface BuiltServer {
 
 function registerApiRoutes(api: HttpServer, context: ServerContext): void {
   registerConfigRoute(api, context);
+  registerListingRoutes(api, context);
+  registerPlaceRoutes(api, context);
+  registerReactionRoutes(api, context);
+  registerSavedSearchRoutes(api, context);
   registerAuthRoutes(api, context);
   registerSsoRoutes(api, context);
   registerPasswordResetRoutes(api, context);

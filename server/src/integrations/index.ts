@@ -5,6 +5,8 @@ import {
   createOidcIdentityProvider,
   type IdentityProvider,
 } from './identityProvider';
+import type {ListingFeed} from './listingFeed/listingFeed';
+import {createResoListingFeed} from './listingFeed/resoListingFeed';
 import {createDiskMediaStorage, type MediaStorage} from './mediaStorage';
 import {createSocketPushSender, type PushSender} from './push';
 import {createGatewaySmsSender, type SmsSender} from './sms';
@@ -15,6 +17,7 @@ export interface Integrations {
   createPushSender: (sockets: SocketServer) => PushSender;
   emailSender: EmailSender | null;
   identityProvider: IdentityProvider | null;
+  listingFeed: ListingFeed | null;
   mediaStorage: MediaStorage;
   smsSender: SmsSender | null;
   transcriber: Transcriber | null;
@@ -33,6 +36,13 @@ export function createIntegrations(config: Config): Integrations {
       config.OIDC_ISSUER && config.OIDC_CLIENT_ID
         ? createOidcIdentityProvider(config.OIDC_ISSUER, config.OIDC_CLIENT_ID)
         : null,
+    listingFeed: config.LISTING_FEED_URL
+      ? createResoListingFeed({
+          url: config.LISTING_FEED_URL,
+          token: config.LISTING_FEED_TOKEN,
+          ratingField: config.LISTING_RATING_FIELD,
+        })
+      : null,
     mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
     smsSender: config.SMS_GATEWAY_URL
       ? createGatewaySmsSender(config.SMS_GATEWAY_URL, config.SMS_GATEWAY_TOKEN)

@@ -14,11 +14,13 @@ import {
 import {mediaCleanupJob} from '../features/media/cleanupJob';
 import {unreadEmailJob} from '../features/notifications/unreadEmailJob';
 import {transcriptionJob} from '../features/voiceNotes/transcriptionJob';
+import {listingJob} from '../features/listings/listingJob';
 import type {JobDefinition} from './job';
 
 const JOB_CONCURRENCY = 4;
 
 const JOBS: JobDefinition[] = [
+  listingJob,
   deleteExpiredRowsJob,
   sendPasswordResetJob,
   transcriptionJob,

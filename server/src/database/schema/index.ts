@@ -8,6 +8,7 @@ export * from './inviteSends';
 export * from './listings';
 export * from './media';
 export * from './notifications';
+export * from './places';
 export * from './reactions';
 export * from './savedSearches';
 export * from './voiceNotes';

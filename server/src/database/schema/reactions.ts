@@ -15,6 +15,8 @@ export const reactions = pgTable(
       .references(() => listings.id),
     value: text().$type<ReactionValue>().notNull(),
     source: text().$type<ReactionSource>().notNull(),
+    /** The board item that announced this value, if one was posted. */
+    feedbackItemId: uuid(),
     updatedAt: isoTimestamp().notNull().default(NOW),
   },
   table => [primaryKey({columns: [table.userId, table.listingId]})],

@@ -1,0 +1,44 @@
+import {endpoints} from '@porchnote/contracts';
+import {desc, eq} from 'drizzle-orm';
+import type {HttpServer, ServerContext} from '../../context';
+import {reactions} from '../../database/schema';
+import {getRequestPlatform} from '../../plugins/authentication';
+import {publishBoardChange} from '../board/events';
+import {setReaction} from './setReaction';
+
+export function registerReactionRoutes(
+  api: HttpServer,
+  context: ServerContext,
+): void {
+  const {database} = context;
+
+  api.route({
+    ...endpoints.setReaction,
+    async handler(request) {
+      const {session, body, params} = request;
+      const changes = await database.transaction(transaction =>
+        setReaction(transaction, {
+          ...body,
+          ...params,
+          userId: session.userId,
+          platform: getRequestPlatform(request),
+        }),
+      );
+      for (const change of changes) {
+        publishBoardChange(context, change);
+      }
+      return {listingId: params.listingId, value: body.value};
+    },
+  });
+
+  api.route({
+    ...endpoints.listReactions,
+    handler: async ({session}) => ({
+      reactions: await database
+        .select({listingId: reactions.listingId, value: reactions.value})
+        .from(reactions)
+        .where(eq(reactions.userId, session.userId))
+        .orderBy(desc(reactions.updatedAt)),
+    }),
+  });
+}

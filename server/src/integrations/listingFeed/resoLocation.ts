@@ -1,0 +1,123 @@
+import {foldForSearch} from '@porchnote/contracts';
+import {z} from 'zod';
+import type {FeedListing} from './listingFeed';
+import {
+  allowUnusable,
+  createNumberSchema,
+  optionalLineSchema,
+} from './resoFields';
+
+// Agents fill a mandatory SubdivisionName with these.
+const PLACEHOLDER_NAME =
+  /^(n\/?a|none|other|unknown|no subdivision|not .*|[\W0]+)$/i;
+// A cell is about 1 km wide.
+const GRID_CELLS_PER_DEGREE = 100;
+
+export const locationFieldsSchema = z.object({
+  UnparsedAddress: optionalLineSchema,
+  StreetNumber: optionalLineSchema,
+  StreetDirPrefix: optionalLineSchema,
+  StreetName: optionalLineSchema,
+  StreetSuffix: optionalLineSchema,
+  StreetDirSuffix: optionalLineSchema,
+  UnitNumber: optionalLineSchema,
+  City: optionalLineSchema,
+  StateOrProvince: optionalLineSchema,
+  PostalCode: optionalLineSchema,
+  SubdivisionName: optionalLineSchema,
+  Latitude: allowUnusable(createNumberSchema(-90, 90)),
+  Longitude: allowUnusable(createNumberSchema(-180, 180)),
+});
+type LocationFields = z.infer<typeof locationFieldsSchema>;
+
+function joinParts(parts: (string | null)[], separator: string): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+function formatStreetAddress(record: LocationFields): string {
+  if (record.UnparsedAddress && !(record.StreetNumber && record.StreetName)) {
+    // Some feeds end UnparsedAddress with the city, state and ZIP code.
+    const cityIndex = record.UnparsedAddress.toLowerCase().lastIndexOf(
+      `, ${record.City}`.toLowerCase(),
+    );
+    return cityIndex > 0
+      ? record.UnparsedAddress.slice(0, cityIndex)
+      : record.UnparsedAddress;
+  }
+  return joinParts(
+    [
+      record.StreetNumber,
+      record.StreetDirPrefix,
+      record.StreetName,
+      record.StreetSuffix,
+      record.StreetDirSuffix,
+      record.UnitNumber && record.UnitNumber.replace(/^(#|unit|apt)? ?/i, '#'),
+    ],
+    ' ',
+  );
+}
+
+function formatCity(record: LocationFields): string {
+  return joinParts([record.City, record.StateOrProvince], ', ');
+}
+
+function formatLocality(record: LocationFields): string {
+  return joinParts([formatCity(record), record.PostalCode], ' ');
+}
+
+export function mapLocation(
+  record: LocationFields,
+): Pick<
+  FeedListing,
+  'address' | 'hasStreetAddress' | 'city' | 'neighborhood' | 'lat' | 'lng'
+> {
+  const streetAddress = formatStreetAddress(record);
+  // A listing that was never geocoded has null or 0 as a coordinate.
+  const hasPosition = Boolean(record.Latitude && record.Longitude);
+  return {
+    address: joinParts([streetAddress, formatLocality(record)], ', '),
+    hasStreetAddress: streetAddress !== '',
+    city: record.City && formatCity(record),
+    neighborhood: PLACEHOLDER_NAME.test(record.SubdivisionName ?? '')
+      ? null
+      : record.SubdivisionName,
+    lat: hasPosition ? record.Latitude : null,
+    lng: hasPosition ? record.Longitude : null,
+  };
+}
+
+function snapToCellCenter(coordinate: number | null): number | null {
+  return (
+    coordinate &&
+    (Math.floor(coordinate * GRID_CELLS_PER_DEGREE) + 0.5) /
+      GRID_CELLS_PER_DEGREE
+  );
+}
+
+function mentionsStreet(text: string, record: LocationFields): boolean {
+  const street =
+    record.StreetName ?? record.UnparsedAddress?.split(' ', 2).join(' ');
+  return (
+    street !== undefined && foldForSearch(text).includes(foldForSearch(street))
+  );
+}
+
+/** Removes all that locates the home. It is never stored, so no response or bounding box can reveal it. */
+export function withholdAddress(
+  listing: FeedListing,
+  record: LocationFields,
+): FeedListing {
+  return {
+    ...listing,
+    address: formatLocality(record),
+    hasStreetAddress: false,
+    // A subdivision can be a single building, and a tour page is titled with its address.
+    neighborhood: null,
+    tourUrl: null,
+    lat: snapToCellCenter(listing.lat),
+    lng: snapToCellCenter(listing.lng),
+    description: mentionsStreet(listing.description, record)
+      ? ''
+      : listing.description,
+  };
+}
