@@ -1,0 +1,66 @@
+import {endpoints} from '@porchnote/contracts';
+import {expect, test} from 'vitest';
+import {deleteItem, insertFeedback, postItem} from '../../support/boardActions';
+import {createBoard, createListing} from '../../support/fixtures';
+import {startTestServer} from '../../support/testServer';
+
+const server = await startTestServer();
+await Promise.all(
+  ['alder', 'birch', 'cedar', 'dogwood'].map(id => createListing(server, {id})),
+);
+
+function shareListing(board, listingId) {
+  return postItem(board.agent, board, {kind: 'listing', listingId});
+}
+
+async function listHomes({agent, params}) {
+  return (await agent.callEndpoint(endpoints.listBoardHomes, {params})).homes;
+}
+
+test('a home is listed once, with its reaction and its notes in order', async () => {
+  const board = await createBoard(server);
+  const note = {kind: 'note', listingId: 'alder'};
+  await shareListing(board, 'alder');
+  const notes = [
+    await postItem(board.agent, board, {...note, text: 'New roof'}),
+    await postItem(board.client, board, {...note, text: 'Small yard'}),
+  ];
+  await insertFeedback(server, board, 'alder', 'like');
+
+  expect(await listHomes(board)).toEqual([
+    {listingId: 'alder', reactionValue: 'like', notes},
+  ]);
+});
+
+test('homes are ordered by reaction, then by latest mention', async () => {
+  const board = await createBoard(server);
+  await insertFeedback(server, board, 'alder', 'like');
+  await shareListing(board, 'birch');
+  await shareListing(board, 'cedar');
+  await insertFeedback(server, board, 'dogwood', 'dislike');
+
+  expect((await listHomes(board)).map(home => home.listingId)).toEqual([
+    'alder',
+    'cedar',
+    'birch',
+    'dogwood',
+  ]);
+});
+
+test('a home whose items are all deleted is not listed', async () => {
+  const board = await createBoard(server);
+
+  await deleteItem(board.agent, await shareListing(board, 'alder'));
+
+  expect(await listHomes(board)).toEqual([]);
+});
+
+test("a reaction on another agent's board is not shown", async () => {
+  const board = await createBoard(server);
+  const otherBoard = await createBoard(server, {client: board.client});
+  await shareListing(board, 'alder');
+
+  await insertFeedback(server, otherBoard, 'alder', 'like');
+
+  expect(await listHomes(board)).toMatchObject([{reactionValue: null}]);
+});
