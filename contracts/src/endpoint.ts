@@ -23,6 +23,8 @@ export interface Endpoint {
 
 type RequestPart = 'params' | 'querystring' | 'body';
 
+export type RequestParts = Partial<Record<RequestPart, unknown>>;
+
 export type EndpointRequest<E extends Endpoint> = {
   [Part in keyof E['schema'] & RequestPart]: z.input<E['schema'][Part]>;
 };
@@ -36,7 +38,7 @@ export const noContentResponse = {204: z.null()};
 /** Returns the path and query of a request, below the server's origin. An array becomes a comma-separated value. */
 export function formatEndpointPath(
   endpoint: Endpoint,
-  {params = {}, querystring = {}}: {params?: unknown; querystring?: unknown},
+  {params = {}, querystring = {}}: RequestParts,
 ): string {
   const path = endpoint.url.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(String((params as Record<string, unknown>)[name])),

@@ -16,3 +16,4 @@ export type * from './subscription';
 export type * from './systemState';
 export type * from './views';
 export * from './deviceContext';
+export * from './deviceStateSlice';

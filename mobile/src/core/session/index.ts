@@ -1,0 +1,3 @@
+export {persistCredentials} from './credentialsSaga';
+export * from './sessionSlice';
+export {useCurrentUser} from './useCurrentUser';

@@ -1,0 +1,32 @@
+import {invalidateEndpoint} from '@core/api';
+import {endpoints, type BoardItem} from '@porchnote/contracts';
+import {refreshReactions} from '../reactions/reactionSync';
+import type {SyncContext} from '../syncContext';
+
+/** Refetches the server data that is derived from `changedItems`. */
+export function refreshDependentData(
+  sync: SyncContext,
+  collaborationId: string,
+  changedItems: BoardItem[],
+): void {
+  const {queryClient} = sync;
+  const request = {params: {collaborationId}};
+  const kinds = new Set(changedItems.map(item => item.kind));
+
+  invalidateEndpoint(queryClient, endpoints.listBoardItems, request);
+  if (changedItems.some(item => item.editedAt ?? item.deletedAt)) {
+    invalidateEndpoint(queryClient, endpoints.getBoardItem, request);
+  }
+  if (kinds.has('listing') || kinds.has('note') || kinds.has('feedback')) {
+    invalidateEndpoint(queryClient, endpoints.listBoardHomes, request);
+  }
+  if (kinds.has('listing') || kinds.has('search')) {
+    invalidateEndpoint(queryClient, endpoints.getFeed);
+  }
+  if (kinds.has('search')) {
+    invalidateEndpoint(queryClient, endpoints.listSavedSearches);
+  }
+  if (kinds.has('feedback')) {
+    refreshReactions(sync).catch(sync.reportError);
+  }
+}
