@@ -18,10 +18,9 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
-  SignIn: {inviteToken?: string} | undefined;
-  SignUp:
-    | {inviteToken?: string; sso?: {tokens: SsoTokens; profile: SsoProfile}}
-    | undefined;
+  SignIn: undefined;
+  /** With parameters, the user confirms what single sign-on filled in. */
+  SignUp: {ssoTokens: SsoTokens; profile: SsoProfile} | undefined;
   ForgotPassword: {email?: string} | undefined;
   ResetPassword: {resetToken: string};
 
@@ -37,11 +36,14 @@ export type StackRoutes = {
   BoardSearch: {collaborationId: string};
   /** A read-only view of one item among its neighbours. */
   BoardExcerpt: {collaborationId: string; sequenceNumber: number};
+  /** The offline queue's failed entries, including those of deleted boards. */
+  Unsent: undefined;
   PhotoViewer: {collaborationId: string; itemId: string};
 
   ContactDetail: {contactId: string};
   ContactEditor: {contactId?: string} | undefined;
   ContactImport: undefined;
+  VoiceNotes: {contactId: string};
   /** Without `voiceNoteId` the screen records a new note. */
   VoiceNote: {contactId: string; voiceNoteId?: string};
 
@@ -58,6 +60,11 @@ export type StackRoutes = {
     | {filters: ListingFilters; areaLabel: string | null}
     | undefined;
 };
+
+/** A screen with its parameters. */
+export type Destination = {
+  [Name in keyof StackRoutes]: {name: Name; params: StackRoutes[Name]};
+}[keyof StackRoutes];
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;

@@ -1,0 +1,6 @@
+export const device = {
+  alertingChannel: 'Messages and alerts',
+  silentChannel: 'Quiet updates',
+  listingPin: 'Home for {{price}}',
+  clusterPin: '{{count}} homes',
+};
