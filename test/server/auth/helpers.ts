@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {endpoints} from '@porchnote/contracts';
+import {endpoints, findLinkToken} from '@porchnote/contracts';
 import {createHttpClient} from '../../../dev/httpClient';
+import {sendPasswordResetJob} from '../../../server/src/features/auth/jobs';
+import {runQueuedJobs} from '../../support/queuedJobs';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -38,4 +40,16 @@ export function requestSignIn(
 export async function hasValidSession(user) {
   const {status} = await user.sendRequest(endpoints.getCurrentUser);
   return status === 200;
+}
+
+/** Requests a password reset, runs its job and returns the emailed token. */
+export async function requestResetToken(server, email) {
+  await server.anonymous.callEndpoint(endpoints.requestPasswordReset, {
+    body: {email},
+  });
+  await runQueuedJobs(server, sendPasswordResetJob);
+  return findLinkToken(
+    server.senders.email.messages.at(-1)?.text ?? '',
+    'reset-password',
+  );
 }
