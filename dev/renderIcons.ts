@@ -71,3 +71,5 @@ for (const scale of [2, 3]) {
     await renderLogo(120 * scale, 120 * scale),
   );
 }
+
+await writeImage('assets/logo.png', sharp(ICON_PATH).resize(168));

@@ -13,7 +13,7 @@ import {
   type RequestParts,
 } from '@porchnote/contracts';
 import type {Store} from '@reduxjs/toolkit';
-import {CodedError, ignoreErrorCode} from '@shared/utils/CodedError';
+import {CodedError} from '@shared/utils/CodedError';
 import axios, {type AxiosAdapter} from 'axios';
 import {REQUEST_TIMEOUT_MS} from '@shared/constants/sync.config';
 import {ApiError, SessionEndedError, throwNetworkError} from './errors';
@@ -38,8 +38,11 @@ export interface ApiClient {
     request: EndpointRequest<DownloadEndpoint>,
     transfer: LocalTransfer,
   ): Promise<void>;
-  /** Ends a session that is no longer the current one. */
-  revokeSession(sessionToken: string): Promise<void>;
+  /** Unlike `callEndpoint`, it settles the same whether or not `sessionToken` is still the current one. */
+  callWithToken<E extends Endpoint>(
+    endpoint: E,
+    sessionToken: string | null,
+  ): Promise<EndpointResponse<E>>;
 }
 
 interface ApiClientOptions {
@@ -144,12 +147,7 @@ export function createApiClient({
         }
       }),
 
-    async revokeSession(sessionToken) {
-      await sendRequest(
-        endpoints.signOut,
-        {},
-        createHeaders(sessionToken),
-      ).catch(ignoreErrorCode('unauthenticated'));
-    },
+    callWithToken: (endpoint, sessionToken) =>
+      sendRequest(endpoint, {}, createHeaders(sessionToken)),
   };
 }

@@ -7,7 +7,9 @@ import {
   signOut,
   type SessionRootState,
 } from '@core/session';
+import {endpoints} from '@porchnote/contracts';
 import type {Store} from '@reduxjs/toolkit';
+import {ignoreErrorCode} from '@shared/utils/CodedError';
 import type {SagaIterator} from 'redux-saga';
 import {takeLatest} from 'redux-saga/effects';
 import type {ApiClient} from './apiClient';
@@ -25,7 +27,9 @@ export async function revokeSignedOutSessions({
 }: RevocationServices): Promise<void> {
   for (const sessionToken of selectCredentials(store.getState())
     .unrevokedTokens) {
-    await api.revokeSession(sessionToken);
+    await api
+      .callWithToken(endpoints.signOut, sessionToken)
+      .catch(ignoreErrorCode('unauthenticated'));
     store.dispatch(confirmRevocation(sessionToken));
   }
 }

@@ -15,6 +15,7 @@ export * from './Glyph';
 export * from './IconButton';
 export * from './ListRow';
 export * from './PasswordField';
+export * from './ProfileFields';
 export * from './QueryList';
 export * from './QueryView';
 export * from './Screen';

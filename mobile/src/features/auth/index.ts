@@ -1,0 +1,4 @@
+export {ForgotPasswordScreen} from './screens/ForgotPasswordScreen';
+export {ResetPasswordScreen} from './screens/ResetPasswordScreen';
+export {SignInScreen} from './screens/SignInScreen';
+export {SignUpScreen} from './screens/SignUpScreen';

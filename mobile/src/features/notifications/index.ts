@@ -1,0 +1,2 @@
+export {useNotificationPresses} from './hooks/useOpenNotification';
+export {NotificationsScreen} from './screens/NotificationsScreen';

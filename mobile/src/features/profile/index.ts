@@ -1,0 +1,2 @@
+export {EditProfileScreen} from './screens/EditProfileScreen';
+export {ProfileScreen} from './screens/ProfileScreen';
