@@ -19,6 +19,7 @@ export * from './ProfileFields';
 export * from './QueryList';
 export * from './QueryView';
 export * from './Screen';
+export * from './ScreenFooter';
 export * from './ScrollContent';
 export * from './SearchField';
 export * from './StatusTag';
