@@ -8,7 +8,8 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;
 
 export const idSchema = z.guid().toLowerCase();
-export const timestampSchema = z.iso.datetime();
+// ISO 8601 has a year 0000, which PostgreSQL rejects.
+export const timestampSchema = z.iso.datetime().regex(/^(?!0000)/);
 export const countSchema = z.int32().min(0);
 
 export function createLineSchema(maxLength: number): z.ZodString {

@@ -31,6 +31,7 @@ import {
   createAuthenticator,
   registerAuthentication,
 } from './plugins/authentication';
+import {registerConnectionDraining} from './plugins/connectionDraining';
 import {registerErrorHandler, sendError} from './plugins/errorHandler';
 import {createLoggerOptions} from './plugins/logging';
 import {registerOpenApi} from './plugins/openApi';
@@ -94,6 +95,7 @@ export async function buildServer({
 
   registerSerialization(server);
   registerErrorHandler(server);
+  registerConnectionDraining(server);
   await server.register(helmet);
   await registerRateLimit(server, config);
 

@@ -1,11 +1,14 @@
 import {sql} from 'drizzle-orm';
-import {expect} from 'vitest';
+import {vi} from 'vitest';
+
+const BLOCKED_QUERY_TIMEOUT_MS = 15_000;
 
 export async function waitForBlockedQuery({database}) {
   const blockedQueries = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  await expect
-    .poll(async () => (await database.execute(blockedQueries)).rowCount)
-    .toBeGreaterThan(0);
+  await vi.waitUntil(
+    async () => (await database.execute(blockedQueries)).rowCount,
+    BLOCKED_QUERY_TIMEOUT_MS,
+  );
 }
 
 /**
