@@ -110,6 +110,7 @@ export async function startListingFeed({
       // The suffix keeps the key new to a database that outlives this process.
       const listingKey = `${formatListingKey(recordCount++)}-${Date.now()}`;
       updateListing(listingKey, {
+        ListingKey: listingKey,
         StandardStatus: 'Active',
         InternetAddressDisplayYN: true,
         ...overrides,

@@ -1,19 +1,20 @@
 import type {ListingFilters} from '@porchnote/contracts';
 import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import type {PgColumn} from 'drizzle-orm/pg-core';
 import {listings} from '../../database/schema';
 
-function matchAnyOf(column: SQLWrapper, values: SQLWrapper): SQL {
+function matchAnyOf(column: PgColumn, values: SQLWrapper): SQL {
   return sql`(coalesce(cardinality(${values}::text[]), 0) = 0 or ${column} = any(${values}::text[]))`;
 }
 
-function matchBound(
-  column: SQLWrapper,
-  operator: '>=' | '<=',
-  bound: SQLWrapper,
-  sqlType = 'float8',
-): SQL {
-  const typedBound = sql`${bound}::${sql.raw(sqlType)}`;
-  return sql`(${typedBound} is null or ${column} ${sql.raw(operator)} ${typedBound})`;
+/** A minimum of 0 also admits a listing without a value, such as land without bedrooms. */
+function matchMinimum(column: PgColumn, minimum: SQLWrapper): SQL {
+  const typedMinimum = sql`${minimum}::${sql.raw(column.getSQLType())}`;
+  return sql`(coalesce(${typedMinimum}, 0) = 0 or ${column} >= ${typedMinimum})`;
+}
+
+function matchMaximum(column: PgColumn, maximum: SQLWrapper): SQL {
+  return sql`(${maximum}::float8 is null or ${column} <= ${maximum}::float8)`;
 }
 
 function matchBoundingBox(bbox: SQLWrapper): SQL {
@@ -38,10 +39,10 @@ export function buildFilterCondition(
 ): SQL {
   return sql`(${sql.join(
     [
-      matchBound(listings.price, '>=', getFilter('minPrice')),
-      matchBound(listings.price, '<=', getFilter('maxPrice')),
-      matchBound(listings.beds, '>=', getFilter('minBeds'), 'integer'),
-      matchBound(listings.baths, '>=', getFilter('minBaths')),
+      matchMinimum(listings.price, getFilter('minPrice')),
+      matchMaximum(listings.price, getFilter('maxPrice')),
+      matchMinimum(listings.beds, getFilter('minBeds')),
+      matchMinimum(listings.baths, getFilter('minBaths')),
       matchBoundingBox(getFilter('bbox')),
       matchAnyOf(listings.status, getFilter('statuses')),
       matchAnyOf(listings.type, getFilter('types')),

@@ -1,5 +1,5 @@
 import type {BoundingBox, ListingFilters, MapPin} from '@porchnote/contracts';
-import {and, count, isNotNull, sql, type SQL} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 import type {QueryExecutor} from '../../database/connection';
 import {listings} from '../../database/schema';
@@ -30,26 +30,24 @@ function selectCellIndex(
   return sql`floor((${coordinate} + 180) * ${resolution / 360})`;
 }
 
-function groupIntoPins(
+// OFFSET 0 hides the coordinates' statistics. With them, the planner expects a group per row and sorts on disk.
+async function groupIntoPins(
   executor: QueryExecutor,
   filters: ListingFilters,
-  groupKeys: (SQL | PgColumn)[],
+  groupKey: SQL,
 ): Promise<MapPin[]> {
-  const {id, lat, lng, price} = listings;
-  return executor
-    .select({
-      lat: sql<number>`sum(${lat}) / count(*)`,
-      lng: sql<number>`sum(${lng}) / count(*)`,
-      listingCount: count(),
-      listingId: sql<
-        string | null
-      >`case when count(*) = 1 then min(${id} collate "C") end`,
-      price: sql<number>`min(${price})`,
-      bbox: sql<BoundingBox>`array[min(${lng}), min(${lat}), max(${lng}), max(${lat})]`,
-    })
-    .from(listings)
-    .where(and(listings.isAvailable, isNotNull(lat), matchFilters(filters)))
-    .groupBy(...groupKeys);
+  const {rows} = await executor.execute<MapPin>(sql`
+    select sum(lat) / count(*) as lat, sum(lng) / count(*) as lng, count(*)::integer as "listingCount",
+      case when count(*) = 1 then min(id collate "C") end as "listingId",
+      min(price) as price, array[min(lng), min(lat), max(lng), max(lat)] as bbox
+    from (
+      select id, lat, lng, price, ${groupKey} as group_key
+      from listings
+      where is_available and lat is not null and ${matchFilters(filters)}
+      offset 0
+    ) as matches
+    group by group_key`);
+  return rows;
 }
 
 export async function listMapPins(
@@ -58,14 +56,21 @@ export async function listMapPins(
 ): Promise<MapPin[]> {
   const [west, south, east, north] = filters.bbox ?? WORLD;
   const widthDegrees = west <= east ? east - west : east - west + 360;
-  const pins = await groupIntoPins(executor, filters, [
-    selectCellIndex(listings.lng, widthDegrees, MAX_COLUMN_COUNT),
-    selectCellIndex(listings.lat, north - south, MAX_ROW_COUNT),
-  ]);
+  const columnIndex = selectCellIndex(
+    listings.lng,
+    widthDegrees,
+    MAX_COLUMN_COUNT,
+  );
+  const rowIndex = selectCellIndex(listings.lat, north - south, MAX_ROW_COUNT);
+  const pins = await groupIntoPins(
+    executor,
+    filters,
+    sql`${columnIndex} * ${MAX_ROW_COUNT} + ${rowIndex}`,
+  );
   const matchCount = pins.reduce((total, pin) => total + pin.listingCount, 0);
   const canSplitClusters =
     pins.length < matchCount && matchCount <= MAX_PIN_COUNT;
   return canSplitClusters
-    ? groupIntoPins(executor, filters, [listings.lat, listings.lng])
+    ? groupIntoPins(executor, filters, sql`array[lat, lng]`)
     : pins;
 }

@@ -22,7 +22,7 @@ export interface SyncProgress {
 
 export interface SyncOptions {
   signal?: AbortSignal;
-  /** Called after each stored page, with the totals so far. */
+  /** Called after each stored page, with the totals of the current pass. */
   onProgress?: (progress: SyncProgress) => void;
 }
 
@@ -53,7 +53,6 @@ async function storePages(
   let recordCount = 0;
   let skippedCount = 0;
   let latestModifiedAtMs = 0;
-  await connection.execute(sql`create temporary table seen_listings (id text)`);
 
   for await (const {changes, invalidRecords} of feed.readPages(
     modifiedSince,
@@ -119,17 +118,28 @@ async function runFullPass(
   await run.connection.transaction(async transaction => {
     await withdrawUnseenListings(transaction);
     await transaction.delete(listingSyncState);
-    await transaction
-      .insert(listingSyncState)
-      .values({
-        feedId: run.feed.id,
-        syncedUntil,
-        lastFullPassAt: new Date().toISOString(),
-      });
+    await transaction.insert(listingSyncState).values({
+      feedId: run.feed.id,
+      syncedUntil,
+      lastFullPassAt: new Date().toISOString(),
+    });
     if (isFirstImport) {
       await markSearchesChecked(transaction);
     }
   });
+}
+
+async function runIncrementalPass(
+  run: SyncRun,
+  previousSyncedUntil: string,
+): Promise<void> {
+  const syncedUntil = await runPass(
+    run,
+    new Date(Date.parse(previousSyncedUntil) - OVERLAP_MS),
+  );
+  if (syncedUntil) {
+    await run.connection.update(listingSyncState).set({syncedUntil});
+  }
 }
 
 /** The state advances only after the last page, so the next run repeats a pass that failed. */
@@ -137,17 +147,15 @@ export async function syncListingFeed(
   run: SyncRun,
   state: SyncState | undefined,
 ): Promise<void> {
-  if (
-    !state?.syncedUntil ||
-    Date.now() - Date.parse(state.lastFullPassAt) >= FULL_PASS_INTERVAL_MS
-  ) {
+  await run.connection.execute(
+    sql`create temporary table seen_listings (id text)`,
+  );
+  if (!state?.syncedUntil) {
     return runFullPass(run, state === undefined);
   }
-  const syncedUntil = await runPass(
-    run,
-    new Date(Date.parse(state.syncedUntil) - OVERLAP_MS),
-  );
-  if (syncedUntil) {
-    await run.connection.update(listingSyncState).set({syncedUntil});
+  // Recent changes come first, so that a full pass that keeps failing cannot delay them.
+  await runIncrementalPass(run, state.syncedUntil);
+  if (Date.now() - Date.parse(state.lastFullPassAt) >= FULL_PASS_INTERVAL_MS) {
+    await runFullPass(run, false);
   }
 }

@@ -61,16 +61,16 @@ async function findAreas(
     .map(({area}) => convertToPlace(area));
 }
 
-async function findPlaces(
-  executor: QueryExecutor,
+/** After the first comma, people write a state, a country or a nearby city that the stored name may lack. */
+async function findWithOptionalSuffix(
   query: string,
+  findPlaces: (query: string) => Promise<Place[]>,
 ): Promise<Place[]> {
-  const placeGroups = await Promise.all([
-    findHomesByMlsNumber(executor, query),
-    findHomesByAddress(executor, query),
-    findAreas(executor, query),
-  ]);
-  return placeGroups.flat().slice(0, MAX_PLACE_COUNT);
+  const places = await findPlaces(query);
+  const commaIndex = query.indexOf(',');
+  return places.length === 0 && commaIndex > 0
+    ? findPlaces(query.slice(0, commaIndex))
+    : places;
 }
 
 export async function searchPlaces(
@@ -82,10 +82,10 @@ export async function searchPlaces(
     return cities.slice(0, MAX_PLACE_COUNT).map(convertToPlace);
   }
   await ensureGazetteer(executor);
-  const places = await findPlaces(executor, query);
-  // After the first comma people write a state, a country or a nearby city that the stored name lacks.
-  const commaIndex = query.indexOf(',');
-  return places.length === 0 && commaIndex > 0
-    ? findPlaces(executor, query.slice(0, commaIndex))
-    : places;
+  const placeGroups = await Promise.all([
+    findHomesByMlsNumber(executor, query),
+    findWithOptionalSuffix(query, text => findHomesByAddress(executor, text)),
+    findWithOptionalSuffix(query, text => findAreas(executor, text)),
+  ]);
+  return placeGroups.flat().slice(0, MAX_PLACE_COUNT);
 }

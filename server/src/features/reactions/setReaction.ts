@@ -109,15 +109,13 @@ export async function setReaction(
 
   await transaction.delete(reactions).where(isReactionRow(request));
   if (value) {
-    await transaction
-      .insert(reactions)
-      .values({
-        userId,
-        listingId,
-        value,
-        source,
-        feedbackItemId: insertion?.item.id,
-      });
+    await transaction.insert(reactions).values({
+      userId,
+      listingId,
+      value,
+      source,
+      feedbackItemId: insertion?.item.id,
+    });
   }
   return [deletion, insertion].flatMap(change => change ?? []);
 }

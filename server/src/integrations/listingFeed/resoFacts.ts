@@ -5,7 +5,7 @@ import {enumerationSchema, optionalAmountSchema} from './resoFields';
 
 /** The first pattern that matches `PropertyType` or `PropertySubType` decides. */
 const PROPERTY_TYPE_PATTERNS: [RegExp, PropertyType][] = [
-  [/^land|land$/, 'land'],
+  [/^(unimproved)?land/, 'land'],
   [/commercial|business|boatslip|parking|timeshare/, 'other'],
   [/income|multifamily|plex$/, 'multi_family'],
   [/condo|cooperative|apartment/, 'condo'],

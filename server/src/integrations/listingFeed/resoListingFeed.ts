@@ -58,29 +58,49 @@ function mapPage(page: ResoPage, ratingField?: string): ListingFeedPage {
   };
 }
 
-export function createResoListingFeed({
-  url,
-  ratingField,
-  ...requestOptions
-}: ResoFeedOptions): ListingFeed {
+async function* followNextLinks(
+  firstPageUrl: URL,
+  options: ResoFeedOptions & RequestOptions,
+): AsyncGenerator<ListingFeedPage> {
+  const visitedUrls = new Set<string>();
+  let pageUrl: URL | null = firstPageUrl;
+  while (pageUrl) {
+    if (visitedUrls.has(pageUrl.href)) {
+      throw new ListingFeedError(
+        'LISTING_FEED_URL answered with an @odata.nextLink to an earlier page.',
+      );
+    }
+    visitedUrls.add(pageUrl.href);
+    const page = await fetchResoPage(pageUrl, options);
+    yield mapPage(page, options.ratingField);
+    pageUrl = getNextPageUrl(page, pageUrl);
+  }
+}
+
+/** Requests each page while the caller stores the previous one. */
+async function* prefetchPages(
+  pages: AsyncGenerator<ListingFeedPage>,
+): AsyncGenerator<ListingFeedPage> {
+  let result = await pages.next();
+  while (!result.done) {
+    const nextResult = pages.next();
+    // A failure is thrown by the await below. Until then it must not count as an unhandled rejection.
+    nextResult.catch(() => {});
+    yield result.value;
+    result = await nextResult;
+  }
+}
+
+export function createResoListingFeed(options: ResoFeedOptions): ListingFeed {
   return {
     // The URL's query can hold an access token.
-    id: hashToken(url),
-
-    async *readPages(modifiedSince, signal) {
-      const visitedUrls = new Set<string>();
-      let pageUrl: URL | null = buildFirstPageUrl(url, modifiedSince);
-      while (pageUrl) {
-        if (visitedUrls.has(pageUrl.href)) {
-          throw new ListingFeedError(
-            'LISTING_FEED_URL answered with an @odata.nextLink to an earlier page.',
-          );
-        }
-        visitedUrls.add(pageUrl.href);
-        const page = await fetchResoPage(pageUrl, {...requestOptions, signal});
-        yield mapPage(page, ratingField);
-        pageUrl = getNextPageUrl(page, pageUrl);
-      }
-    },
+    id: hashToken(options.url),
+    readPages: (modifiedSince, signal) =>
+      prefetchPages(
+        followNextLinks(buildFirstPageUrl(options.url, modifiedSince), {
+          ...options,
+          signal,
+        }),
+      ),
   };
 }

@@ -94,12 +94,18 @@ function snapToCellCenter(coordinate: number | null): number | null {
   );
 }
 
-function mentionsStreet(text: string, record: LocationFields): boolean {
-  const street =
-    record.StreetName ?? record.UnparsedAddress?.split(' ', 2).join(' ');
-  return (
-    street !== undefined && foldForSearch(text).includes(foldForSearch(street))
-  );
+function keepAlphanumerics(text: string): string {
+  return foldForSearch(text).replace(/%20|[^a-z0-9]/g, '');
+}
+
+/** Looks for the house number followed by the next word of the address, or by the one after a direction. */
+function mentionsAddress(text: string, record: LocationFields): boolean {
+  const [houseNumber, ...words] = formatStreetAddress(record).split(' ');
+  return words
+    .slice(0, 2)
+    .some(word =>
+      keepAlphanumerics(text).includes(keepAlphanumerics(houseNumber + word)),
+    );
 }
 
 /** Removes all that locates the home. It is never stored, so no response or bounding box can reveal it. */
@@ -116,8 +122,12 @@ export function withholdAddress(
     tourUrl: null,
     lat: snapToCellCenter(listing.lat),
     lng: snapToCellCenter(listing.lng),
-    description: mentionsStreet(listing.description, record)
+    description: mentionsAddress(listing.description, record)
       ? ''
       : listing.description,
+    photos: listing.photos.filter(url => !mentionsAddress(url, record)),
+    videoUrl: mentionsAddress(listing.videoUrl ?? '', record)
+      ? null
+      : listing.videoUrl,
   };
 }
