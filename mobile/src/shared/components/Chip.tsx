@@ -7,6 +7,7 @@ import {Touchable} from './Touchable';
 
 interface ChipProps {
   label: string;
+  'aria-label'?: string;
   role: 'checkbox' | 'radio' | 'button';
   isSelected?: boolean;
   icon?: GlyphName;
@@ -15,6 +16,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  'aria-label': ariaLabel = label,
   role,
   isSelected = false,
   icon,
@@ -25,7 +27,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={ariaLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={styles.shrinkable}>
