@@ -1,0 +1,2 @@
+export {VoiceNoteScreen} from './screens/VoiceNoteScreen';
+export {VoiceNotesScreen} from './screens/VoiceNotesScreen';
