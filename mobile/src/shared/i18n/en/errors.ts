@@ -50,4 +50,13 @@ export const fieldErrors = {
   email_taken: 'There’s already an account with this email.',
   duplicate_contact: 'Another of your contacts already has this.',
   max_below_min: 'This is below the minimum.',
+  invalid_number: 'Enter a number.',
+  negative_number: 'This can’t be negative.',
+  ambiguous_separator: 'Check the commas and periods, as in 500,000.',
+  abbreviated_price: 'Enter the full price, like 600,000 or 600k.',
+  status_required: 'Choose at least one status.',
+  price_required: 'Enter a price.',
+  rate_out_of_range: 'Enter a rate from 0 to 20.',
+  term_out_of_range: 'Enter 5 to 40 years.',
+  down_payment_above_price: 'This can’t be more than the price.',
 };
