@@ -1,0 +1,40 @@
+import type {Collaboration} from '@porchnote/contracts';
+import {useCollaborations} from '@features/collaborations';
+import {Button} from '@shared/components';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBoardPosting} from '../hooks/useBoardPosting';
+import type {ReactionTarget} from '../hooks/useReaction';
+import {ActionBar, actionBarStyles} from './ActionBar';
+import {ReactionButtons} from './ReactionButtons';
+
+export function ListingActionBar(target: ReactionTarget): ReactNode {
+  const {t} = useTranslation();
+  const {collaborations} = useCollaborations();
+  const {requestBoard, postItem, boardChooserSheet} = useBoardPosting();
+  const [isPosted, setIsPosted] = useState(false);
+  const isOnOnlyBoard = isPosted && collaborations.length === 1;
+
+  async function addToBoard(board: Collaboration): Promise<void> {
+    setIsPosted(true);
+    setIsPosted(
+      await postItem(board, {kind: 'listing', listingId: target.listingId}),
+    );
+  }
+
+  return (
+    <ActionBar>
+      <ReactionButtons {...target} />
+      <Button
+        icon={isOnOnlyBoard ? 'check' : 'plus'}
+        label={t(
+          isOnOnlyBoard ? 'listings.board.isAdded' : 'listings.board.add',
+        )}
+        disabled={isOnOnlyBoard}
+        style={actionBarStyles.button}
+        onPress={() => requestBoard(addToBoard)}
+      />
+      {boardChooserSheet}
+    </ActionBar>
+  );
+}
