@@ -268,8 +268,8 @@ CREATE INDEX "collaborations_client_idx" ON "collaborations" USING btree ("clien
 CREATE UNIQUE INDEX "contacts_email_key" ON "contacts" USING btree ("agent_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_phone_key" ON "contacts" USING btree ("agent_id","phone");--> statement-breakpoint
 CREATE INDEX "contacts_name_idx" ON "contacts" USING btree ("agent_id","folded_name","id");--> statement-breakpoint
-CREATE INDEX "listings_recency_idx" ON "listings" USING btree ("updated_at","id","lat","lng","status","type","price","beds","baths") WHERE "listings"."is_available";--> statement-breakpoint
-CREATE INDEX "listings_position_idx" ON "listings" USING btree ("lat","lng","status","type","price","beds","baths","updated_at","id") WHERE "listings"."is_available";--> statement-breakpoint
+CREATE INDEX "listings_recency_idx" ON "listings" USING btree ("updated_at","id","price","beds","baths","lat","lng","type","status") WHERE "listings"."is_available";--> statement-breakpoint
+CREATE INDEX "listings_position_idx" ON "listings" USING btree ("lat","lng","price","beds","baths","type","status","updated_at","id") WHERE "listings"."is_available";--> statement-breakpoint
 CREATE INDEX "listings_address_idx" ON "listings" USING btree ("address_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "listings_mls_idx" ON "listings" USING btree ("mls_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_board_key" ON "notifications" USING btree ("user_id","collaboration_id") WHERE "notifications"."type" = 'board_update';--> statement-breakpoint

@@ -48,19 +48,14 @@ export const listings = pgTable(
   },
   table => {
     // Both search indexes hold every filtered column, so that any search is an index-only scan.
-    const factColumns = [
-      table.status,
-      table.type,
-      table.price,
-      table.beds,
-      table.baths,
-    ];
+    // Numbers precede text where possible, because a column after a variable-width one is slower to read.
+    const {id, updatedAt, lat, lng, price, beds, baths, type, status} = table;
     return [
       index('listings_recency_idx')
-        .on(table.updatedAt, table.id, table.lat, table.lng, ...factColumns)
+        .on(updatedAt, id, price, beds, baths, lat, lng, type, status)
         .where(sql`${table.isAvailable}`),
       index('listings_position_idx')
-        .on(table.lat, table.lng, ...factColumns, table.updatedAt, table.id)
+        .on(lat, lng, price, beds, baths, type, status, updatedAt, id)
         .where(sql`${table.isAvailable}`),
       index('listings_address_idx').on(table.addressKey.op('text_pattern_ops')),
       index('listings_mls_idx').on(table.mlsKey),
