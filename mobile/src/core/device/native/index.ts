@@ -1,0 +1,3 @@
+export {registerBackgroundFetch} from './backgroundFetch';
+export {readBuildConfig} from './buildConfig';
+export {createNativeDevice} from './createNativeDevice';

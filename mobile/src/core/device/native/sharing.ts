@@ -1,0 +1,17 @@
+import NativeClipboard from '@react-native-clipboard/clipboard';
+import Share from 'react-native-share';
+import type {Clipboard, ShareSheet} from '../sharing';
+
+export const shareSheet: ShareSheet = {
+  async shareText(text) {
+    await Share.open({message: text, failOnCancel: false});
+  },
+  async shareFile(uri, mimeType) {
+    await Share.open({url: uri, type: mimeType, failOnCancel: false});
+  },
+};
+
+export const clipboard: Clipboard = {
+  readText: () => NativeClipboard.getString(),
+  writeText: text => NativeClipboard.setString(text),
+};
