@@ -12,6 +12,26 @@ export interface QueryState<Data> {
   refetch: () => Promise<unknown>;
 }
 
+/** Renders nothing while offline, which the screen's own banner explains. */
+export function RefreshErrorBanner({
+  error,
+  refetch,
+}: Omit<QueryState<unknown>, 'data'>): ReactNode {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  return (
+    Boolean(error) &&
+    !isOffline && (
+      <Banner
+        isFullWidth
+        tone="warning"
+        message={t('common.refreshFailed')}
+        action={{label: t('common.retry'), onPress: () => refetch()}}
+      />
+    )
+  );
+}
+
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   children: (data: Data) => ReactNode;
@@ -22,9 +42,6 @@ export function QueryView<Data>({
   query: {data, error, refetch},
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const {t} = useTranslation();
-  const isOffline = useIsOffline();
-
   if (data === undefined || hasErrorCode(error, 'not_found')) {
     return error ? (
       <ErrorView error={error} onRetry={refetch} />
@@ -34,14 +51,7 @@ export function QueryView<Data>({
   }
   return (
     <>
-      {Boolean(error) && !isOffline && (
-        <Banner
-          isFullWidth
-          tone="warning"
-          message={t('common.refreshFailed')}
-          action={{label: t('common.retry'), onPress: () => refetch()}}
-        />
-      )}
+      <RefreshErrorBanner error={error} refetch={refetch} />
       {children(data)}
     </>
   );

@@ -1,10 +1,19 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palette, space} from '../constants/theme.config';
 
+interface ScreenFooterProps {
+  /** Lays the children out side by side. */
+  isRow?: boolean;
+  children: ReactNode;
+}
+
 /** Keeps a screen's main action in view below its scrolling content. */
-export function ScreenFooter({children}: PropsWithChildren): ReactNode {
-  return <View style={styles.footer}>{children}</View>;
+export function ScreenFooter({
+  isRow = false,
+  children,
+}: ScreenFooterProps): ReactNode {
+  return <View style={[styles.footer, isRow && styles.row]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -16,4 +25,5 @@ const styles = StyleSheet.create({
     borderTopColor: palette.border,
     backgroundColor: palette.page,
   },
+  row: {flexDirection: 'row', alignItems: 'center'},
 });
