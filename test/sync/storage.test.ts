@@ -1,0 +1,79 @@
+import {expect, test} from 'vitest';
+import {postMessages} from '../support/boardActions';
+import {createBoard} from '../support/fixtures';
+import {startTestServer} from '../support/testServer';
+import {waitUntil} from './support/phone';
+import {listStoredTexts, openClientBoard} from './support/scenario';
+
+const MEGABYTE = 1024 * 1024;
+// 30 kB as UTF-8.
+const LONGEST_TEXT = '家'.repeat(10_000);
+
+const server = await startTestServer();
+
+test('the offline queue survives 10 MB of history on a 6 MB disk', async () => {
+  const {board, phone} = await openClientBoard(server);
+  phone.device.storage.maxTotalBytes = 6 * MEGABYTE;
+  phone.setOnline(false);
+  const largeBoards = await Promise.all(
+    Array.from({length: 12}, () => createBoard(server, {client: board.client})),
+  );
+  await Promise.all(
+    largeBoards.map(largeBoard =>
+      postMessages(largeBoard.agent, largeBoard, Array(30).fill(LONGEST_TEXT)),
+    ),
+  );
+  phone.setOnline(true);
+  for (const largeBoard of largeBoards) {
+    await phone.openBoard(largeBoard);
+  }
+  phone.setOnline(false);
+
+  await phone.sendTexts(board, 'Queued');
+  await phone.restartApp();
+  phone.setOnline(true);
+  await phone.waitForEmptyQueue();
+
+  expect(await listStoredTexts(board)).toEqual(['Queued']);
+});
+
+test('caches are evicted to make room for a queue entry', async () => {
+  const {board, phone} = await openClientBoard(server, [LONGEST_TEXT]);
+  const {storage} = phone.device;
+  await waitUntil(() =>
+    [...storage.values.values()].some(value => value.includes(LONGEST_TEXT)),
+  );
+  phone.setOnline(false);
+  storage.maxTotalBytes = 10_000;
+
+  await phone.sendTexts(board, 'Queued');
+  await phone.restartApp();
+
+  expect(phone.queue).toMatchObject([{content: {text: 'Queued'}}]);
+});
+
+test('a queue larger than the limit of one stored value is restored whole', async () => {
+  const {board, phone} = await openClientBoard(server);
+  phone.setOnline(false);
+  await phone.sendTexts(board, ...Array(100).fill(LONGEST_TEXT));
+
+  await phone.restartApp();
+
+  expect(phone.queue).toHaveLength(100);
+});
+
+test('a board too large for one stored value caches its newest items', async () => {
+  const {board, phone} = await openClientBoard(
+    server,
+    Array(50).fill(LONGEST_TEXT),
+  );
+  await postMessages(board.agent, board, Array(30).fill(LONGEST_TEXT));
+  await phone.sendTexts(board, 'Newest');
+  await phone.waitForEmptyQueue();
+
+  phone.setOnline(false);
+  await phone.restartApp();
+  await phone.openBoard(board);
+
+  expect(phone.getTexts(board).at(-1)).toBe('Newest');
+});
