@@ -1,4 +1,3 @@
-export {ActionBar, actionBarStyles} from './components/ActionBar';
 export {ListingHeadline} from './components/ListingHeadline';
 export {ListingList} from './components/ListingList';
 export {ListingPhoto} from './components/ListingPhoto';

@@ -5,6 +5,7 @@ export const palette = {
   primary: '#2563EB',
   primaryPressed: '#1D4ED8',
   primaryTint: '#EFF6FF',
+  highlight: '#DBEAFE',
   onPrimary: '#FFFFFF',
   wave: '#0EA5E9',
   success: '#047857',

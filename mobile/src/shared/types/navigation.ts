@@ -32,8 +32,9 @@ export type StackRoutes = {
   JoinInvite: {inviteToken?: string} | undefined;
   Invite: {contactId: string};
 
-  Board: {collaborationId: string};
-  BoardSearch: {collaborationId: string};
+  /** With `sequenceNumber`, a board that is already open scrolls to that item. */
+  Board: {collaborationId: string; sequenceNumber?: number};
+  BoardSearch: {collaborationId: string; filter?: 'homes'};
   /** A read-only view of one item among its neighbours. */
   BoardExcerpt: {collaborationId: string; sequenceNumber: number};
   /** The offline queue's failed entries, including those of deleted boards. */

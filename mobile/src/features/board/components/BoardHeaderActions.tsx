@@ -1,0 +1,52 @@
+import {useDevice} from '@core/device';
+import type {Collaboration} from '@porchnote/contracts';
+import {useNavigation} from '@react-navigation/native';
+import {IconButton, useToast} from '@shared/components';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useMute} from '../hooks/useMute';
+
+interface BoardHeaderActionsProps {
+  collaboration: Collaboration;
+}
+
+export function BoardHeaderActions({
+  collaboration,
+}: BoardHeaderActionsProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {links} = useDevice();
+  const {showToast} = useToast();
+  const {isMuted, toggleMute} = useMute(collaboration);
+  const {name, phone} = collaboration.otherMember;
+
+  return (
+    <>
+      {phone !== null && (
+        <IconButton
+          icon="phone-outline"
+          label={t('board.call', {name})}
+          onPress={() =>
+            links
+              .openUrl(`tel:${phone}`)
+              .catch(() => showToast(t('board.callFailed', {phone})))
+          }
+        />
+      )}
+      <IconButton
+        icon="magnify"
+        label={t('board.search.title')}
+        onPress={() =>
+          navigation.navigate('BoardSearch', {
+            collaborationId: collaboration.id,
+          })
+        }
+      />
+      <IconButton
+        icon={isMuted ? 'bell-off' : 'bell-outline'}
+        label={t(isMuted ? 'board.unmute' : 'board.mute')}
+        onPress={toggleMute}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {Glyph, ThemedText, Touchable} from '@shared/components';
+import {palette, space} from '@shared/constants/theme.config';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useBoardHomes} from '../hooks/useBoardHomes';
+
+interface HomesBarProps {
+  collaborationId: string;
+}
+
+export function HomesBar({collaborationId}: HomesBarProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const homes = useBoardHomes(collaborationId).data?.homes;
+  return (
+    <Touchable
+      style={styles.bar}
+      onPress={() =>
+        navigation.navigate('BoardSearch', {collaborationId, filter: 'homes'})
+      }>
+      <Glyph name="home-heart" size={20} color="primary" />
+      <ThemedText variant="label" color="primary">
+        {t('board.homes.title')}
+      </ThemedText>
+      <ThemedText
+        variant="detail"
+        color="textMuted"
+        numberOfLines={1}
+        style={styles.summary}>
+        {homes &&
+          t('board.homes.summary', {
+            count: homes.length,
+            likedCount: homes.filter(home => home.reactionValue === 'like')
+              .length,
+          })}
+      </ThemedText>
+      <Glyph name="chevron-right" size={20} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  summary: {flex: 1},
+});
