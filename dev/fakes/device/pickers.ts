@@ -11,6 +11,7 @@ export interface FakePickers extends Pickers, Fallible {
   /** What every picker resolves. */
   result: PickResult;
   calls: (keyof Pickers)[];
+  createPickedFile(choice: FileChoice): PickedFile;
   /** Creates temporary files and makes them the `result`. */
   chooseFiles(choices: FileChoice[]): PickedFile[];
 }
@@ -35,6 +36,7 @@ export function createFakePickers(fileStore: FakeFileStore): FakePickers {
     result: {status: 'cancelled'},
     calls: [],
     isFailing: false,
+    createPickedFile,
     chooseFiles(choices) {
       const files = choices.map(createPickedFile);
       pickers.result = {status: 'picked', files};

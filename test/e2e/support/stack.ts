@@ -1,0 +1,94 @@
+import {randomUUID} from 'node:crypto';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {preview} from 'vite';
+import {
+  createAccount,
+  inviteNewContact,
+  joinBoard,
+} from '../../../dev/apiActions';
+import {startBackend} from '../../../dev/backend';
+import {LOOPBACK_HOST, probePort} from '../../../dev/ports';
+import {createTemporaryDatabase} from '../../../dev/postgres';
+import {createServerProxy} from '../../../dev/preview/viteConfig';
+
+const LISTING_COUNT = 300;
+
+export function generateEmail() {
+  return `${randomUUID().slice(0, 8)}@example.com`;
+}
+
+function createApiHelpers(serverUrl) {
+  function createAgent(fields = {}) {
+    return createAccount(serverUrl, {
+      role: 'agent',
+      name: 'Ann Agent',
+      email: generateEmail(),
+      ...fields,
+    });
+  }
+
+  function createClient(fields = {}) {
+    return createAccount(serverUrl, {
+      role: 'client',
+      name: 'Carl Client',
+      email: generateEmail(),
+      ...fields,
+    });
+  }
+
+  /** Returns a collaboration that the client has joined. A member that is not given is created. */
+  async function createBoard(members = {}) {
+    const agent = members.agent ?? (await createAgent());
+    const client = members.client ?? (await createClient());
+    const {name, email, phone} = client.user;
+    return joinBoard(
+      client,
+      await inviteNewContact(agent, {name, email, phone}),
+    );
+  }
+
+  return {createAgent, createClient, createBoard};
+}
+
+/** Starts the backend on a new database, and serves the built preview in front of it. */
+export async function startStack({listingCount = LISTING_COUNT} = {}) {
+  const database = await createTemporaryDatabase();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'porchnote-media-'));
+  const previewPort = await probePort(0);
+  const previewUrl = `http://${LOOPBACK_HOST}:${previewPort}`;
+  const backend = await startBackend({
+    databaseUrl: database.url,
+    mediaDirectory,
+    publicUrl: previewUrl,
+    previewUrl,
+    ports: {api: 0, listingFeed: 0, identityProvider: 0},
+    listingCount,
+  });
+  const previewServer = await preview({
+    configFile: false,
+    logLevel: 'silent',
+    build: {outDir: process.env.PREVIEW_DIRECTORY},
+    preview: {
+      host: LOOPBACK_HOST,
+      port: previewPort,
+      strictPort: true,
+      proxy: createServerProxy(backend.url),
+    },
+  });
+  await backend.syncListings();
+
+  return {
+    ...backend,
+    ...createApiHelpers(backend.url),
+    previewUrl,
+    database: backend.context.database,
+    async stop() {
+      await previewServer.close();
+      await backend.stop();
+      await database.drop();
+      await rm(mediaDirectory, {recursive: true});
+    },
+  };
+}
