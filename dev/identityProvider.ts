@@ -39,6 +39,7 @@ const LOGIN_PAGE = `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Dev identity provider</title>
+<link rel="icon" href="data:,">
 <style>
   body { max-width: 360px; margin: 32px auto; padding: 0 16px; background: #F3F4F6; font: 16px system-ui, sans-serif; }
   a { display: grid; gap: 2px; margin-top: 12px; padding: 16px; border-radius: 12px; background: white; color: #111827; text-decoration: none; }

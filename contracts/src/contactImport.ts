@@ -39,7 +39,7 @@ function getMissingAddressReason({
 }
 
 /** One valid address is enough, and an entry without a name is named after it. */
-export function parseImportEntry(entry: unknown): ImportDecision {
+function parseImportEntry(entry: unknown): ImportDecision {
   const fields = entrySchema.safeParse(entry).data;
   if (!fields) {
     return {skipReason: 'invalid_entry'};

@@ -1,7 +1,11 @@
-import {createImportClassifier, parseImportEntry} from '@porchnote/contracts';
+import {createImportClassifier} from '@porchnote/contracts';
 import {describe, expect, test} from 'vitest';
 
-describe('parseImportEntry', () => {
+describe('classifying one entry', () => {
+  function classifyEntry(entry) {
+    return createImportClassifier([])(entry);
+  }
+
   test.each([
     ['text', 'invalid_entry'],
     [{name: ['Ann'], email: 'ann@example.com'}, 'invalid_entry'],
@@ -9,7 +13,7 @@ describe('parseImportEntry', () => {
     [{name: 'Ann', email: 'ann at home'}, 'invalid_email'],
     [{name: 'Ann', phone: '411'}, 'invalid_phone'],
   ])('skips %j as %s', (entry, skipReason) => {
-    expect(parseImportEntry(entry)).toEqual({skipReason});
+    expect(classifyEntry(entry)).toEqual({skipReason});
   });
 
   test.each([
@@ -22,7 +26,7 @@ describe('parseImportEntry', () => {
       {email: null, phone: '+12065550142'},
     ],
   ])('keeps the valid address of %j', (addresses, expected) => {
-    expect(parseImportEntry({name: 'Ann', ...addresses}).contact).toEqual({
+    expect(classifyEntry({name: 'Ann', ...addresses}).contact).toEqual({
       name: 'Ann',
       ...expected,
     });
@@ -32,11 +36,11 @@ describe('parseImportEntry', () => {
     [{name: '\u200E', email: 'ann@example.com'}, 'ann@example.com'],
     [{phone: '+12065550142'}, '(206) 555-0142'],
   ])('names %j after its address', (entry, expectedName) => {
-    expect(parseImportEntry(entry).contact.name).toBe(expectedName);
+    expect(classifyEntry(entry).contact.name).toBe(expectedName);
   });
 
   test('truncates a long name without splitting a surrogate pair', () => {
-    const {contact} = parseImportEntry({
+    const {contact} = classifyEntry({
       name: `${'a'.repeat(99)}🏠`,
       email: 'ann@example.com',
     });
@@ -45,7 +49,7 @@ describe('parseImportEntry', () => {
   });
 });
 
-describe('createImportClassifier', () => {
+describe('duplicates', () => {
   function getSkipReasons(storedAddresses, entries) {
     return entries
       .map(createImportClassifier(storedAddresses))

@@ -1,13 +1,11 @@
 import {preferencesSchema, type Preferences} from '@porchnote/contracts';
 import {z} from 'zod';
 
-// A five-minute recording can take minutes on a server without a GPU.
-const REQUEST_TIMEOUT_MS = 5 * 60_000;
-
+/** `signal` aborts a call when the server shuts down, so that the next process can retry the job at once. */
 export interface Transcriber {
-  transcribeAudio(audio: File): Promise<string>;
+  transcribeAudio(audio: File, signal: AbortSignal): Promise<string>;
   /** A field that `transcript` does not mention is absent or empty. */
-  extractFields(transcript: string): Promise<Preferences>;
+  extractFields(transcript: string, signal: AbortSignal): Promise<Preferences>;
 }
 
 // The schema only constrains the output, so the prompt has to describe the fields.
@@ -45,11 +43,12 @@ const extractedSchema = preferencesSchema.extend({
 /** whisper.cpp reports errors with status 200, so a response succeeds only if its body matches `schema`. */
 async function postRequest<Result>(
   variableName: string,
-  request: Request,
+  url: string,
+  options: RequestInit,
   schema: z.ZodType<Result>,
 ): Promise<Result> {
-  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-  const response = await fetch(request, {signal});
+  // fetch's own timeout of 5 minutes applies.
+  const response = await fetch(url, {...options, method: 'POST'});
   const body = (await response.json().catch(() => null)) as {
     error?: unknown;
   } | null;
@@ -79,7 +78,7 @@ export function createHttpTranscriber(
   extractionUrl: string | undefined,
 ): Transcriber {
   return {
-    async transcribeAudio(audio) {
+    async transcribeAudio(audio, signal) {
       const body = new FormData();
       body.set('file', audio);
       // Speaches requires a model and maps this alias to its own; whisper.cpp ignores it.
@@ -87,18 +86,19 @@ export function createHttpTranscriber(
       body.set('response_format', 'json');
       const {text} = await postRequest(
         'TRANSCRIPTION_URL',
-        new Request(transcriptionUrl, {method: 'POST', body}),
+        transcriptionUrl,
+        {body, signal},
         transcriptionSchema,
       );
       return text;
     },
 
-    async extractFields(transcript) {
+    async extractFields(transcript, signal) {
       if (!extractionUrl || !transcript) {
         return {};
       }
-      const request = new Request(extractionUrl, {
-        method: 'POST',
+      const options = {
+        signal,
         headers: {'Content-Type': 'application/json'},
         body: JSON.stringify({
           temperature: 0,
@@ -111,10 +111,11 @@ export function createHttpTranscriber(
             json_schema: {name: 'preferences', schema: EXTRACTION_JSON_SCHEMA},
           },
         }),
-      });
+      };
       const {choices} = await postRequest(
         'EXTRACTION_URL',
-        request,
+        extractionUrl,
+        options,
         completionSchema,
       );
       return parseExtractedFields(choices[0].message.content);

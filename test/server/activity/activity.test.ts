@@ -110,17 +110,15 @@ test('pages list events newest first', async () => {
     '2026-02-01T00:00:00.000Z',
     '2026-01-01T00:00:00.000Z',
   ];
-  await server.database
-    .insert(activityEvents)
-    .values(
-      times.map(at => ({
-        at,
-        contactId: board.contactId,
-        userId: board.client.id,
-        type: 'login',
-        platform: 'ios',
-      })),
-    );
+  await server.database.insert(activityEvents).values(
+    times.map(at => ({
+      at,
+      contactId: board.contactId,
+      userId: board.client.id,
+      type: 'login',
+      platform: 'ios',
+    })),
+  );
 
   const firstPage = await listEvents(board, {limit: 2});
   const secondPage = await listEvents(board, {cursor: firstPage.nextCursor});

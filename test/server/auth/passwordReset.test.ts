@@ -1,9 +1,10 @@
 import {endpoints} from '@porchnote/contracts';
-import {sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {createHttpClient} from '../../../dev/httpClient';
-import {passwordResets} from '../../../server/src/database/schema';
+import {passwordResets, users} from '../../../server/src/database/schema';
 import {sendPasswordResetJob} from '../../../server/src/features/auth/jobs';
+import {runBehindLock} from '../../support/databaseLocks';
 import {createClient} from '../../support/fixtures';
 import {runQueuedJobs} from '../../support/queuedJobs';
 import {connectSocket} from '../../support/socketClient';
@@ -61,6 +62,22 @@ test("a reset disconnects the earlier sessions' sockets", async () => {
   await confirmReset(resetToken);
 
   await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('a sign-in that overlaps a change of the password is refused', async () => {
+  const {id, email} = await signUpUser(server);
+
+  const {status} = await runBehindLock(
+    server,
+    transaction =>
+      transaction
+        .update(users)
+        .set({passwordHash: 'changed'})
+        .where(eq(users.id, id)),
+    () => requestSignIn(server, email),
+  );
+
+  expect(status).toBe(401);
 });
 
 test('of two concurrent uses of a token, one succeeds', async () => {

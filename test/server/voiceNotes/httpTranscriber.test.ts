@@ -32,6 +32,14 @@ describe('transcribeAudio', () => {
     expect(await transcribeAudio(AUDIO)).toBe('Hello');
   });
 
+  test('rejects when signal is aborted', async () => {
+    const {transcribeAudio} = await createTranscriber({body: {text: 'Hello'}});
+
+    await expect(
+      transcribeAudio(AUDIO, AbortSignal.abort()),
+    ).rejects.toMatchObject({name: 'AbortError'});
+  });
+
   test.each([200, 500])('rejects an error that has status %i', async status => {
     const {transcribeAudio} = await createTranscriber({
       status,

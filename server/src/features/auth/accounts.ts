@@ -1,9 +1,12 @@
 import type {ClientPlatform, Session} from '@porchnote/contracts';
+import {and, eq} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
+import type {Database} from '../../database/connection';
 import {getViolatedConstraint} from '../../database/databaseErrors';
 import {users} from '../../database/schema';
 import {ApiError} from '../../errors';
 import {acceptInvite, publishJoin} from '../invites/acceptInvite';
+import {verifyPassword} from './passwords';
 import {startSession} from './sessions';
 
 /** The columns of the API's User. */
@@ -52,4 +55,39 @@ export async function createAccount(
     await publishJoin(context, result.join);
   }
   return result.session;
+}
+
+function throwInvalidCredentials(): never {
+  throw new ApiError(
+    'invalid_credentials',
+    'email and password match no account',
+  );
+}
+
+export async function signInWithPassword(
+  database: Database,
+  {email, password}: {email: string; password: string},
+  platform: ClientPlatform,
+): Promise<Session> {
+  const [account] = await database
+    .select({passwordHash: users.passwordHash})
+    .from(users)
+    .where(eq(users.email, email));
+  const passwordHash = account?.passwordHash;
+  if (!(await verifyPassword(passwordHash, password))) {
+    throwInvalidCredentials();
+  }
+  return database.transaction(async transaction => {
+    // A reset or deletion during the verification has ended every session, and must end this one too.
+    const [user] = await transaction
+      .select(userColumns)
+      .from(users)
+      .where(and(eq(users.email, email), eq(users.passwordHash, passwordHash!)))
+      .for('share');
+    return startSession(
+      transaction,
+      user ?? throwInvalidCredentials(),
+      platform,
+    );
+  });
 }

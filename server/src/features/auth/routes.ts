@@ -1,11 +1,10 @@
 import {endpoints} from '@porchnote/contracts';
 import {eq} from 'drizzle-orm';
 import type {HttpServer, ServerContext} from '../../context';
-import {sessions, users} from '../../database/schema';
-import {ApiError} from '../../errors';
+import {sessions} from '../../database/schema';
 import {getRequestPlatform} from '../../plugins/authentication';
-import {createAccount, userColumns} from './accounts';
-import {hashPassword, verifyPassword} from './passwords';
+import {createAccount, signInWithPassword} from './accounts';
+import {hashPassword} from './passwords';
 import {
   createSignInLimiter,
   SIGN_IN_RATE_LIMIT,
@@ -15,7 +14,6 @@ import {
   deleteSessions,
   disconnectSessions,
   registerPushToken,
-  startSession,
 } from './sessions';
 
 export function registerAuthRoutes(
@@ -44,21 +42,14 @@ export function registerAuthRoutes(
     ...endpoints.signIn,
     config: {rateLimit: SIGN_IN_RATE_LIMIT},
     async handler(request) {
-      const {email, password} = request.body;
       await signInLimiter.countAttempt(request);
-      const [account] = await database
-        .select({user: userColumns, passwordHash: users.passwordHash})
-        .from(users)
-        .where(eq(users.email, email));
-      const isMatch = await verifyPassword(account?.passwordHash, password);
-      if (!account || !isMatch) {
-        throw new ApiError(
-          'invalid_credentials',
-          'email and password match no account',
-        );
-      }
+      const session = await signInWithPassword(
+        database,
+        request.body,
+        getRequestPlatform(request),
+      );
       await signInLimiter.refundAttempt(request);
-      return startSession(database, account.user, getRequestPlatform(request));
+      return session;
     },
   });
 

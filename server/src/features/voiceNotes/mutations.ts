@@ -1,6 +1,6 @@
 import type {Preferences, VoiceNote} from '@porchnote/contracts';
 import {and, eq} from 'drizzle-orm';
-import type {Database, Transaction} from '../../database/connection';
+import type {Database} from '../../database/connection';
 import {contacts, voiceNotes} from '../../database/schema';
 import {ApiError} from '../../errors';
 import {lockContact} from '../contacts/queries';

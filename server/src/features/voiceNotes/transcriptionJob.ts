@@ -28,6 +28,7 @@ function matchTranscribingNote(voiceNoteId: string): SQL | undefined {
 async function transcribeVoiceNote(
   {database, integrations}: ServerContext,
   voiceNoteId: string,
+  signal: AbortSignal,
 ): Promise<void> {
   const isTranscribing = matchTranscribingNote(voiceNoteId);
   const [note] = await database
@@ -49,12 +50,13 @@ async function transcribeVoiceNote(
     const bytes = await openAsBlob(integrations.mediaStorage.getFilePath(key));
     const text = await transcriber.transcribeAudio(
       new File([bytes], fileName, {type: mime}),
+      signal,
     );
     transcript = normalizeLine(text.slice(0, MAX_TRANSCRIPT_LENGTH));
     // Stored at once, so that a failed extraction neither loses nor repeats it.
     await database.update(voiceNotes).set({transcript}).where(isTranscribing);
   }
-  const extracted = await transcriber.extractFields(transcript);
+  const extracted = await transcriber.extractFields(transcript, signal);
   await database
     .update(voiceNotes)
     .set({extracted, state: 'done'})
@@ -63,10 +65,10 @@ async function transcribeVoiceNote(
 
 export const transcriptionJob: JobDefinition = {
   name: 'transcribe_voice_note',
-  async run(context, payload, {job}) {
+  async run(context, payload, {job, abortSignal}) {
     const {voiceNoteId} = z.object({voiceNoteId: idSchema}).parse(payload);
     try {
-      await transcribeVoiceNote(context, voiceNoteId);
+      await transcribeVoiceNote(context, voiceNoteId, abortSignal);
     } catch (error) {
       if (job.attempts <= RETRY_COUNT) {
         throw error;
