@@ -1,15 +1,16 @@
-import {mkdir, readdir, rename, rm, stat} from 'node:fs/promises';
+import {mkdir, open, readdir, rename, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
 import type {MediaVariant} from '@porchnote/contracts';
 
-export type VariantPaths = Record<MediaVariant, string>;
+/** `upload` is for the received bytes, and is not kept. */
+export type StagingPaths = Record<MediaVariant | 'upload', string>;
 
 export interface MediaStorage {
   getFilePath(mediaKey: string, variant?: MediaVariant): string;
   /** `writeFiles` gets paths in a staging directory. Its files are kept only if it resolves. */
   storeFiles<Result>(
     mediaKey: string,
-    writeFiles: (paths: VariantPaths) => Promise<Result>,
+    writeFiles: (paths: StagingPaths) => Promise<Result>,
   ): Promise<Result>;
   removeFiles(mediaKeys: string[]): Promise<void>;
   /** Removes the staging directories that a killed process left before `cutoffTime`. */
@@ -18,6 +19,13 @@ export interface MediaStorage {
 
 function removeDirectory(directory: string): Promise<void> {
   return rm(directory, {recursive: true, force: true});
+}
+
+async function flushFiles(directory: string): Promise<void> {
+  for (const name of await readdir(directory)) {
+    const file = await open(path.join(directory, name), 'r+');
+    await file.sync().finally(() => file.close());
+  }
 }
 
 export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
@@ -34,11 +42,15 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
     async storeFiles(mediaKey, writeFiles) {
       const stagingDirectory = path.join(stagingRoot, mediaKey);
       await mkdir(stagingDirectory, {recursive: true});
+      const paths = {
+        upload: path.join(stagingDirectory, 'upload'),
+        original: path.join(stagingDirectory, 'original'),
+        thumbnail: path.join(stagingDirectory, 'thumbnail'),
+      };
       try {
-        const result = await writeFiles({
-          original: path.join(stagingDirectory, 'original'),
-          thumbnail: path.join(stagingDirectory, 'thumbnail'),
-        });
+        const result = await writeFiles(paths);
+        await rm(paths.upload, {force: true});
+        await flushFiles(stagingDirectory);
         await mkdir(path.dirname(getDirectory(mediaKey)), {recursive: true});
         await rename(stagingDirectory, getDirectory(mediaKey));
         return result;

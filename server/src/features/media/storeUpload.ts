@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import {stat, writeFile} from 'node:fs/promises';
+import {rename, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {MediaKind} from '@porchnote/contracts';
 import {fileTypeFromFile} from 'file-type';
 import type {ServerContext} from '../../context';
 import {media} from '../../database/schema';
 import {ApiError} from '../../errors';
-import type {VariantPaths} from '../../integrations/mediaStorage';
+import type {StagingPaths} from '../../integrations/mediaStorage';
 import {encodePhoto} from './photo';
 import type {UploadedFile} from './uploadedFile';
 
@@ -17,10 +17,10 @@ interface MediaDescription {
   height?: number;
 }
 
-/** Inspects the bytes at `paths.original`, and may replace them. */
+/** Makes the variants from the bytes at `paths.upload`. */
 type UploadProcessor = (
   file: UploadedFile,
-  paths: VariantPaths,
+  paths: StagingPaths,
 ) => Promise<MediaDescription>;
 
 // A recording shares its container format with video, and is detected as such.
@@ -35,14 +35,13 @@ function matchExtension(fileName: string, format: 'jpeg' | 'png'): string {
 }
 
 const PROCESSOR_BY_KIND: Record<MediaKind, UploadProcessor> = {
-  file: async ({fileName, declaredMime}) => ({fileName, mime: declaredMime}),
+  async file({fileName, declaredMime}, paths) {
+    await rename(paths.upload, paths.original);
+    return {fileName, mime: declaredMime};
+  },
 
   async photo({fileName}, paths) {
-    const {format, width, height, original, thumbnail} = await encodePhoto(
-      paths.original,
-    );
-    await writeFile(paths.original, original, {flush: true});
-    await writeFile(paths.thumbnail, thumbnail, {flush: true});
+    const {format, width, height} = await encodePhoto(paths);
     return {
       fileName: matchExtension(fileName, format),
       mime: `image/${format}`,
@@ -52,13 +51,14 @@ const PROCESSOR_BY_KIND: Record<MediaKind, UploadProcessor> = {
   },
 
   async audio({fileName}, paths) {
-    const mime = (await fileTypeFromFile(paths.original))?.mime ?? 'unknown';
+    const mime = (await fileTypeFromFile(paths.upload))?.mime ?? 'unknown';
     if (!AUDIO_MIME.test(mime)) {
       throw new ApiError(
         'unsupported_audio',
         `The detected type ${mime} is not a supported audio type`,
       );
     }
+    await rename(paths.upload, paths.original);
     return {fileName, mime: mime.replace('video/', 'audio/')};
   },
 };
@@ -71,7 +71,7 @@ export function storeUpload(
 ): Promise<{mediaKey: string; mediaMime: string}> {
   const key = randomUUID();
   return integrations.mediaStorage.storeFiles(key, async paths => {
-    await writeFile(paths.original, file.chunks, {flush: true});
+    await writeFile(paths.upload, file.chunks);
     const description = await PROCESSOR_BY_KIND[kind](file, paths);
     const {size: byteCount} = await stat(paths.original);
     await database

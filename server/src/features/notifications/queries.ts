@@ -3,7 +3,7 @@ import {
   timestampSchema,
   type UserNotification,
 } from '@porchnote/contracts';
-import {and, desc, eq, isNull, sql, type SQL} from 'drizzle-orm';
+import {and, desc, isNull, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {QueryExecutor} from '../../database/connection';
 import {createPage, parseCursor, type Page} from '../../database/pagination';
