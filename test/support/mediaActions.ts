@@ -1,6 +1,7 @@
 import {readdir} from 'node:fs/promises';
 import {endpoints, formatEndpointPath} from '@porchnote/contracts';
 import {postItem} from './boardActions';
+import {createBoard} from './fixtures';
 
 export function uploadMedia(
   user,
@@ -27,6 +28,18 @@ export async function postMedia(user, board, upload = {}) {
     kind: upload.kind ?? 'file',
     mediaKey: body.mediaKey,
   });
+}
+
+/** Returns a board with the key of its agent's upload and the fields of an item for it. */
+export async function createUpload(server) {
+  const board = await createBoard(server);
+  const {mediaKey} = (await uploadMedia(board.agent, {bytes: '0123456789'}))
+    .body;
+  return {...board, mediaKey, itemFields: {kind: 'file', mediaKey}};
+}
+
+export function attachUpload(upload) {
+  return postItem(upload.agent, upload, upload.itemFields);
 }
 
 export async function downloadMedia(

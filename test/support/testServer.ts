@@ -22,7 +22,9 @@ export async function startTestServer({
   integrations = {},
 } = {}) {
   const temporaryDatabase = await createTemporaryDatabase();
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'porchnote-media-'));
+  const mediaDirectory = await mkdtemp(
+    path.join(tmpdir(), '.porchnote-media-'),
+  );
   const config = readConfig({
     DATABASE_URL: temporaryDatabase.url,
     PUBLIC_URL,

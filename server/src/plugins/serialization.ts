@@ -1,4 +1,4 @@
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyReply} from 'fastify';
 import {validatorCompiler} from 'fastify-type-provider-zod';
 
 /** A parameter without a value, as in `?maxPrice=`, counts as absent. */
@@ -8,6 +8,11 @@ export function parseQueryString(queryString: string): Record<string, string> {
       ([, value]) => value.trim() !== '',
     ),
   );
+}
+
+/** Sends a body that is already serialized. */
+export function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(json);
 }
 
 export function registerSerialization(server: FastifyInstance): void {

@@ -2,7 +2,7 @@ import type {BoardHome, BoardItem} from '@porchnote/contracts';
 import {isNotNull} from 'drizzle-orm';
 import type {QueryExecutor} from '../../database/connection';
 import {boardItems} from '../../database/schema';
-import {prepareItemsQuery, type BoardRequest} from './queries';
+import {findItems, type BoardRequest} from './snapshot';
 
 const REACTION_ORDER = ['like', null, 'dislike'];
 
@@ -20,10 +20,11 @@ export async function listHomes(
   executor: QueryExecutor,
   request: BoardRequest,
 ): Promise<BoardHome[]> {
-  const {items} = await prepareItemsQuery(
+  const {items} = await findItems(
     executor,
+    request,
     isNotNull(boardItems.listingId),
-  )(request);
+  );
   const itemsByListingId = new Map<string, BoardItem[]>();
   for (const item of items.toReversed()) {
     const listingId = item.listingId as string;

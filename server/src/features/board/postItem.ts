@@ -14,7 +14,8 @@ import {publishBoardChange, type BoardChange} from './events';
 import {insertBoardItem, type ItemValues} from './insertBoardItem';
 import {resolveItemContent} from './itemContent';
 import {replaceBlankWithNull} from './itemText';
-import {getBoardItem, prepareItemsQuery, type BoardRequest} from './queries';
+import {getBoardItem} from './queries';
+import {findItems, type BoardRequest} from './snapshot';
 
 interface PostRequest extends BoardRequest {
   newItem: NewBoardItem;
@@ -84,7 +85,7 @@ async function getRepeatedItem(
   const {id} = request.newItem;
   const {
     items: [item],
-  } = await prepareItemsQuery(executor, eq(boardItems.id, id))(request);
+  } = await findItems(executor, request, eq(boardItems.id, id));
   if (item?.authorId !== request.userId) {
     throw createIdConflictError(id);
   }

@@ -1,13 +1,14 @@
 import {endpoints} from '@porchnote/contracts';
 import type {HttpServer, ServerContext} from '../../context';
 import {getRequestPlatform} from '../../plugins/authentication';
+import {sendJsonText} from '../../plugins/serialization';
 import {deleteOwnItem, editOwnItem} from './changeOwnItem';
 import {listHomes} from './homes';
 import {postItem} from './postItem';
 import {
   getBoardItem,
+  getTimelinePageJson,
   listChangedItems,
-  listTimelineItems,
   searchItems,
 } from './queries';
 import {advanceReadCursor} from './readState';
@@ -34,10 +35,11 @@ export function registerBoardRoutes(
 
   api.route({
     ...endpoints.listBoardItems,
-    handler({session: {userId}, params, query}) {
-      const listItems =
-        query.kind || query.query ? searchItems : listTimelineItems;
-      return listItems(database, {userId, ...params, ...query});
+    async handler({session: {userId}, params, query}, reply) {
+      const request = {userId, ...params, ...query};
+      return query.kind || query.query
+        ? searchItems(database, request)
+        : sendJsonText(reply, await getTimelinePageJson(database, request));
     },
   });
 
