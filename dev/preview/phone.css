@@ -25,6 +25,17 @@ body {
   display: flex;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* A phone keeps the layout of a covered screen, and with it a list's scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .fill {
   position: absolute;
   inset: 0;

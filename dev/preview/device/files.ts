@@ -43,14 +43,16 @@ export function connectFileViewer({files}: FakeDevice): void {
   const objectUrls = new Map<Blob, string>();
   const missingFile = new Blob();
 
-  files.getUri = relativePath => {
-    const content = files.storedFiles.get(relativePath) ?? missingFile;
+  files.createTemporaryFile = content => {
     const url = objectUrls.get(content) ?? URL.createObjectURL(content);
     objectUrls.set(content, url);
-    // This lets importFile read the URL.
     files.temporaryFiles.set(url, content);
     return url;
   };
+  files.getUri = relativePath =>
+    files.createTemporaryFile(
+      files.storedFiles.get(relativePath) ?? missingFile,
+    );
   files.openFile = async (relativePath, mimeType) => {
     const isOpened = await openFile(relativePath, mimeType);
     if (isOpened) {
