@@ -9,6 +9,7 @@ export const DEFAULT_RESPONSES = {
     items: [],
     boardRevision: querystring.afterRevision,
   }),
+  listBoardHomes: {homes: []},
   listBoardItems: {items: [], boardRevision: 0, hasMore: false},
   listCollaborations: {
     collaborations: [],
