@@ -1,4 +1,4 @@
-import {useEndpointMutation} from '@core/api';
+import {useApi} from '@core/api';
 import {setCurrentUser, useCurrentUser} from '@core/session';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {
@@ -32,6 +32,7 @@ export function EditProfileScreen({
   navigation,
 }: ScreenProps<'EditProfile'>): ReactNode {
   const {t} = useTranslation();
+  const api = useApi();
   const dispatch = useDispatch();
   const user = useCurrentUser();
   const form = useForm({
@@ -43,15 +44,19 @@ export function EditProfileScreen({
       password: '',
     },
   });
-  const mutation = useEndpointMutation(endpoints.updateCurrentUser, {
-    onSuccess(changedUser) {
-      dispatch(setCurrentUser(changedUser));
-    },
-    onError: error => setFormError(form, error),
+  const {isDirty, isSubmitting} = form.formState;
+  const submitForm = form.handleSubmit(async body => {
+    try {
+      dispatch(
+        setCurrentUser(
+          await api.callEndpoint(endpoints.updateCurrentUser, {body}),
+        ),
+      );
+      navigation.goBack();
+    } catch (error) {
+      setFormError(form, error);
+    }
   });
-  const submitForm = form.handleSubmit(body =>
-    mutation.mutate({body}, {onSuccess: () => navigation.goBack()}),
-  );
   const needsPassword =
     user.authProvider === 'password' &&
     emailSchema.safeParse(form.watch('email')).data !== user.email;
@@ -73,16 +78,12 @@ export function EditProfileScreen({
           <FormError control={form.control} />
           <Button
             label={t('common.save')}
-            isBusy={mutation.isPending}
+            isBusy={isSubmitting}
             onPress={submitForm}
           />
         </ScrollContent>
       </FormProvider>
-      <UnsavedChangesGuard
-        hasUnsavedChanges={
-          form.formState.isDirty && !mutation.isPending && !mutation.isSuccess
-        }
-      />
+      <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isSubmitting} />
     </Screen>
   );
 }

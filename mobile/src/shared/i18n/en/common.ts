@@ -15,7 +15,7 @@ export const common = {
   save: 'Save',
   today: 'Today',
   yesterday: 'Yesterday',
-  offline: 'You’re offline. Showing what’s saved on this phone.',
+  offline: 'You’re offline. Showing what’s saved.',
   loadFailed: 'Couldn’t load this',
   refreshFailed: 'Couldn’t get the latest.',
   discardTitle: 'Discard your changes?',
