@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {
   Logger,
   parseCronItems,
@@ -36,7 +37,15 @@ function createTask(context: ServerContext, job: JobDefinition): Task {
     });
 }
 
-export function startJobRunner(context: ServerContext): Promise<Runner> {
+/** A deployment is one process, so a lock that exists at start-up is a killed process's. It would otherwise last 4 hours. */
+async function releaseAbandonedJobs({database}: ServerContext): Promise<void> {
+  await database.execute(sql`
+    select graphile_worker.force_unlock_workers(array_agg(locked_by))
+    from graphile_worker.jobs where locked_by is not null`);
+}
+
+export async function startJobRunner(context: ServerContext): Promise<Runner> {
+  await releaseAbandonedJobs(context);
   return run({
     pgPool: context.database.$client,
     concurrency: JOB_CONCURRENCY,
