@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import BlobUtil from 'react-native-blob-util';
 import Sound, {type AudioSet} from 'react-native-nitro-sound';
 import type {AudioPlayer, AudioRecorder} from '../audio';
@@ -26,6 +30,8 @@ export function createAudioRecorder(): AudioRecorder {
       );
       pendingUri = recordingStart.catch(() => null);
       await recordingStart;
+      // Auto-lock would move the app to the background, which ends the recording.
+      activateKeepAwake();
     },
 
     async stopRecording() {
@@ -33,6 +39,7 @@ export function createAudioRecorder(): AudioRecorder {
       pendingUri = null;
       const uri = await startedUri;
       if (uri !== null) {
+        deactivateKeepAwake();
         Sound.removeRecordBackListener();
         await Sound.stopRecorder();
       }

@@ -1,6 +1,14 @@
 import {audioPlayer, createAudioRecorder} from '@core/device/native/audio';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import Sound from 'react-native-nitro-sound';
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-blob-util', () => ({fs: {dirs: {CacheDir: '/cache'}}}));
 jest.mock('react-native-nitro-sound', () => ({
   setSubscriptionDuration: jest.fn(),
@@ -32,6 +40,15 @@ test('reports the recorded duration in milliseconds', async () => {
   await createAudioRecorder().startRecording(onProgress);
   sound.addRecordBackListener.mock.lastCall?.[0]({currentPosition: 1500});
   expect(onProgress).toHaveBeenCalledWith(1500);
+});
+
+test('disables auto-lock until the recording stops', async () => {
+  const recorder = createAudioRecorder();
+  await recorder.startRecording(jest.fn());
+  expect(activateKeepAwake).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await recorder.stopRecording();
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 test('only the first of two concurrent stops resolves the URI', async () => {
