@@ -1,19 +1,33 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {palette, space} from '../constants/theme.config';
 
 interface ScreenFooterProps {
   /** Lays the children out side by side. */
   isRow?: boolean;
+  /** Moves up with the keyboard. A ScrollContent above it needs `hasStickyFooter`. */
+  isSticky?: boolean;
   children: ReactNode;
 }
 
 /** Keeps a screen's main action in view below its scrolling content. */
 export function ScreenFooter({
   isRow = false,
+  isSticky = false,
   children,
 }: ScreenFooterProps): ReactNode {
-  return <View style={[styles.footer, isRow && styles.row]}>{children}</View>;
+  // The keyboard covers the bottom inset that Screen has already added.
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      enabled={isSticky}
+      offset={{opened: bottom}}
+      style={[styles.footer, isRow && styles.row]}>
+      {children}
+    </KeyboardStickyView>
+  );
 }
 
 const styles = StyleSheet.create({
