@@ -1,9 +1,9 @@
 import type {Collaboration} from '@porchnote/contracts';
 import {cardStyles, Glyph, ThemedText} from '@shared/components';
-import {palette, space} from '@shared/constants/theme.config';
+import {palette, radius, space} from '@shared/constants/theme.config';
 import {memo, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -23,7 +23,7 @@ export const CollaborationRow = memo(function SwipeableRow({
   today,
   onDelete,
 }: CollaborationRowProps): ReactNode {
-  const {id, otherMember, memberState, inviteDeliveryState} = collaboration;
+  const {id, memberState, inviteDeliveryState} = collaboration;
   const {t} = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
   // A recycled row must not stay open.
@@ -34,19 +34,19 @@ export const CollaborationRow = memo(function SwipeableRow({
     onDelete?.(collaboration);
   }
 
+  // A screen reader uses the row's accessibility action instead.
   function renderDeleteButton(): ReactNode {
     return (
-      <SwipeablePressable
-        accessibilityLabel={t('collaborations.deleteBoard', {
-          name: otherMember.name,
-        })}
-        onPress={requestDeletion}
-        style={styles.deleteButton}>
-        <Glyph name="trash-can-outline" color="onPrimary" />
-        <ThemedText variant="tag" color="onPrimary">
-          {t('common.delete')}
-        </ThemedText>
-      </SwipeablePressable>
+      <View aria-hidden>
+        <SwipeablePressable
+          onPress={requestDeletion}
+          style={styles.deleteButton}>
+          <Glyph name="trash-can-outline" color="onPrimary" />
+          <ThemedText variant="tag" color="onPrimary">
+            {t('common.delete')}
+          </ThemedText>
+        </SwipeablePressable>
+      </View>
     );
   }
 
@@ -73,7 +73,10 @@ export const CollaborationRow = memo(function SwipeableRow({
 const styles = StyleSheet.create({
   content: {backgroundColor: palette.surface},
   deleteButton: {
+    flex: 1,
     justifyContent: 'center',
+    margin: space.xs,
+    borderRadius: radius.field,
     paddingHorizontal: space.xl,
     backgroundColor: palette.error,
   },

@@ -80,7 +80,7 @@ export function AddressBookPicker({
             : {icon: 'contacts-outline', title: t('contacts.emptyAddressBook')}
         }
       />
-      <ScreenFooter>
+      <ScreenFooter isSticky>
         {submission.isError && (
           <Banner tone="error" message={describeError(submission.error)} />
         )}

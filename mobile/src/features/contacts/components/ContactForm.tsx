@@ -34,7 +34,7 @@ export function ContactForm({contact}: ContactFormProps): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <ScrollContent>
+      <ScrollContent hasStickyFooter>
         <Card>
           <FormField
             {...keyboardPresets.name}
@@ -83,7 +83,7 @@ export function ContactForm({contact}: ContactFormProps): ReactNode {
           />
         )}
       </ScrollContent>
-      <ScreenFooter>
+      <ScreenFooter isSticky>
         <FormError control={control} />
         <Button
           label={t('common.save')}

@@ -18,6 +18,9 @@ import {DeleteNoteDialog} from './DeleteNoteDialog';
 import {NotePlayer} from './NotePlayer';
 import {NoteStatus} from './NoteStatus';
 
+// A longer transcript scrolls inside its field, so that the preferences stay near.
+const TRANSCRIPT_LINE_COUNT = 10;
+
 interface NoteEditorProps {
   note: DisplayedNote;
 }
@@ -32,7 +35,7 @@ export function NoteEditor({note}: NoteEditorProps): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <ScrollContent>
+      <ScrollContent hasStickyFooter>
         <NotePlayer note={note} onDelete={() => setIsDeletionRequested(true)} />
         <NoteStatus note={note} />
         {isEditable && (
@@ -40,6 +43,7 @@ export function NoteEditor({note}: NoteEditorProps): ReactNode {
             <Card>
               <FormField
                 multiline
+                numberOfLines={TRANSCRIPT_LINE_COUNT}
                 control={form.control}
                 name="transcript"
                 label={t('voiceNotes.transcript')}
@@ -55,7 +59,7 @@ export function NoteEditor({note}: NoteEditorProps): ReactNode {
         )}
       </ScrollContent>
       {isEditable && (
-        <ScreenFooter>
+        <ScreenFooter isSticky>
           <FormError control={form.control} />
           <Button
             label={t('voiceNotes.save')}

@@ -36,7 +36,6 @@ export const collaborations = {
   importContacts: 'Import from this phone',
   pasteInvite: 'Paste an invite link',
 
-  deleteBoard: 'Delete collaboration with {{name}}',
   deleteTitle: 'Delete this collaboration?',
   deleteMessage:
     'The board will disappear for you and {{name}}. Only support can restore this.',

@@ -28,7 +28,7 @@ export const voiceNotes = {
   recordingFailed:
     'Couldn’t record. A call or another app may be using the microphone.',
   unsaved: 'This recording isn’t saved yet.',
-  offline: 'You’re offline. Notes upload when you reconnect.',
+  offline: 'You’re offline. New notes will upload later.',
 
   play: 'Play',
   stopPlayback: 'Stop playing',

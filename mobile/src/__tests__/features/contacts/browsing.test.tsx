@@ -1,0 +1,84 @@
+import {randomUUID} from 'node:crypto';
+import {screen, waitFor} from '@testing-library/react-native';
+import {buildContact, CLIENT_ID, CONTACT_ID, TIMESTAMP} from '../../support';
+import {enterText, openContact, openContacts, pressControl} from './helpers';
+
+function buildEvent(fields) {
+  return {
+    id: randomUUID(),
+    contactId: CONTACT_ID,
+    userId: CLIENT_ID,
+    type: 'login',
+    platform: 'ios',
+    listingId: null,
+    listingAddress: null,
+    reactionValue: null,
+    at: TIMESTAMP,
+    ...fields,
+  };
+}
+
+function listParameterValues(server, name) {
+  return server
+    .getRequests('listContacts')
+    .flatMap(({querystring}) => querystring[name] ?? []);
+}
+
+test('the search text is sent normalized', async () => {
+  const {server} = await openContacts();
+
+  await enterText('Search contacts', ' carl  c ');
+
+  await waitFor(() =>
+    expect(listParameterValues(server, 'query')).toEqual(['carl c']),
+  );
+});
+
+test('a tag chip filters the list', async () => {
+  const {server} = await openContacts({
+    listContactTags: {tags: ['Buyer', 'Seller']},
+  });
+
+  await pressControl('Seller', 'radio');
+
+  await waitFor(() =>
+    expect(listParameterValues(server, 'tag')).toEqual(['Seller']),
+  );
+});
+
+test('the detail screen renders from the list row while its request is pending', async () => {
+  const contact = buildContact({preferences: {areas: ['Ballard', 'Fremont']}});
+  await openContact(contact, {getContact: () => new Promise(() => {})});
+
+  expect(await screen.findByText('Ballard, Fremont')).toBeOnTheScreen();
+});
+
+test('an activity event names its listing and platform', async () => {
+  const event = buildEvent({
+    type: 'reaction',
+    reactionValue: 'like',
+    platform: 'android',
+    listingId: '1',
+    listingAddress: '12 Alder St',
+  });
+  await openContact(buildContact(), {
+    listActivityEvents: {events: [event], nextCursor: null},
+  });
+
+  expect(
+    await screen.findByRole('button', {name: 'Liked 12 Alder St'}),
+  ).toHaveTextContent(/Android/);
+});
+
+test('Show more appends the next page of activity', async () => {
+  await openContact(buildContact(), {
+    listActivityEvents: ({querystring}) => ({
+      events: [buildEvent({})],
+      nextCursor: querystring.cursor ? null : 'page-2',
+    }),
+  });
+
+  await pressControl('Show more');
+
+  await waitFor(() => expect(screen.getAllByText('Signed in')).toHaveLength(2));
+});
