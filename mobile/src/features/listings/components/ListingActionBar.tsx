@@ -1,11 +1,11 @@
 import type {Collaboration} from '@porchnote/contracts';
 import {useCollaborations} from '@features/collaborations';
-import {Button} from '@shared/components';
+import {Button, ScreenFooter} from '@shared/components';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useBoardPosting} from '../hooks/useBoardPosting';
 import type {ReactionTarget} from '../hooks/useReaction';
-import {ActionBar, actionBarStyles} from './ActionBar';
 import {ReactionButtons} from './ReactionButtons';
 
 export function ListingActionBar(target: ReactionTarget): ReactNode {
@@ -23,7 +23,7 @@ export function ListingActionBar(target: ReactionTarget): ReactNode {
   }
 
   return (
-    <ActionBar>
+    <ScreenFooter isRow>
       <ReactionButtons {...target} />
       <Button
         icon={isOnOnlyBoard ? 'check' : 'plus'}
@@ -31,10 +31,14 @@ export function ListingActionBar(target: ReactionTarget): ReactNode {
           isOnOnlyBoard ? 'listings.board.isAdded' : 'listings.board.add',
         )}
         disabled={isOnOnlyBoard}
-        style={actionBarStyles.button}
+        style={styles.button}
         onPress={() => requestBoard(addToBoard)}
       />
       {boardChooserSheet}
-    </ActionBar>
+    </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {flex: 1},
+});

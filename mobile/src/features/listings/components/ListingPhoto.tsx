@@ -1,7 +1,7 @@
 import {Glyph, ThemedText} from '@shared/components';
 import {palette, space} from '@shared/constants/theme.config';
 import {useIsOffline} from '@shared/hooks/useIsOffline';
-import {useState, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Image,
@@ -27,6 +27,10 @@ export function ListingPhoto({
   // A recycled row and a reconnect each start a new attempt.
   const attemptKey = `${url} ${useIsOffline()}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  const markFailed = useCallback(
+    () => setFailedAttemptKey(attemptKey),
+    [attemptKey],
+  );
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
@@ -35,7 +39,7 @@ export function ListingPhoto({
           key={url}
           source={{uri: url}}
           style={StyleSheet.absoluteFill}
-          onError={() => setFailedAttemptKey(attemptKey)}
+          onError={markFailed}
         />
       ) : (
         <>

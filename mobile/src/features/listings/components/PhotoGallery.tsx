@@ -2,12 +2,13 @@ import {ThemedText} from '@shared/components';
 import {palette, radius, space} from '@shared/constants/theme.config';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   Carousel,
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ListingPhoto} from './ListingPhoto';
 
 const SWIPE_THRESHOLD = 10;
@@ -26,6 +27,9 @@ export function PhotoGallery({photos}: PhotoGalleryProps): ReactNode {
   const {t} = useTranslation();
   const carouselRef = useRef<CarouselRef>(null);
   const [photoIndex, setPhotoIndex] = useState(0);
+  const insets = useSafeAreaInsets();
+  // Without a known width, the carousel stays blank until it has measured itself.
+  const photoWidth = useWindowDimensions().width - insets.left - insets.right;
 
   if (photos.length <= 1) {
     return <ListingPhoto url={photos[0]} style={styles.frame} />;
@@ -50,6 +54,7 @@ export function PhotoGallery({photos}: PhotoGalleryProps): ReactNode {
       <Carousel
         ref={carouselRef}
         data={photos}
+        itemSize={photoWidth}
         renderWindowSize={MOUNTED_PHOTO_COUNT}
         renderItem={({item}) => <ListingPhoto url={item} style={styles.fill} />}
         onConfigurePanGesture={restrictToHorizontalSwipes}

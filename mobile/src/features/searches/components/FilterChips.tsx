@@ -1,9 +1,10 @@
-import {Chip, ChipGroup, ThemedText} from '@shared/components';
+import {Chip, ThemedText} from '@shared/components';
+import {space} from '@shared/constants/theme.config';
 import {describeFieldError} from '@shared/utils/describeError';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 interface ChipFieldProps {
   name: 'statuses' | 'types' | 'minBeds' | 'minBaths';
@@ -17,7 +18,7 @@ function ChipField({name, errorCode, children}: ChipFieldProps): ReactNode {
   return (
     <View role="group" aria-label={label}>
       <ThemedText variant="label">{label}</ThemedText>
-      <ChipGroup>{children}</ChipGroup>
+      <View style={styles.chips}>{children}</View>
       {errorCode !== undefined && (
         <ThemedText variant="detail" color="error" role="alert">
           {describeFieldError(errorCode)}
@@ -74,19 +75,27 @@ export function MinimumChips({name, counts}: MinimumChipsProps): ReactNode {
   const {field} = useController({name: `filters.${name}`});
   return (
     <ChipField name={name}>
-      {[0, ...counts].map(count => (
-        <Chip
-          key={count}
-          role="radio"
-          label={
-            count === 0
-              ? t('searches.filters.any')
-              : t('searches.filters.minCount', {count})
-          }
-          isSelected={count === field.value}
-          onPress={() => field.onChange(count)}
-        />
-      ))}
+      {[0, ...counts].map(count => {
+        const label =
+          count === 0
+            ? t('searches.filters.any')
+            : t('searches.filters.minCount', {count});
+        return (
+          <Chip
+            key={count}
+            role="radio"
+            label={label}
+            aria-label={`${t(`searches.filters.${name}`)}: ${label}`}
+            isSelected={count === field.value}
+            onPress={() => field.onChange(count)}
+          />
+        );
+      })}
     </ChipField>
   );
 }
+
+const styles = StyleSheet.create({
+  // Narrower gaps than ChipGroup's, so that the six bed counts fit one line of a small phone.
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs},
+});

@@ -1,11 +1,16 @@
-import {ActionBar, actionBarStyles} from '@features/listings';
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ListingFilters} from '@porchnote/contracts';
-import {BottomSheet, Button, cardStyles} from '@shared/components';
+import {
+  BottomSheet,
+  Button,
+  Card,
+  cardStyles,
+  ScreenFooter,
+} from '@shared/components';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {DEFAULT_FILTERS} from '../utils/describeFilters';
 import {createFilterFormValues, filterFormSchema} from '../utils/filterForm';
 import {FilterFields} from './FilterFields';
@@ -35,16 +40,19 @@ export function FilterSheet({
   return (
     <BottomSheet
       isVisible
+      isFullHeight
       title={t('searches.filters.title')}
       onClose={onClose}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={cardStyles.content}>
         <FormProvider {...form}>
-          <FilterFields />
+          <Card>
+            <FilterFields />
+          </Card>
         </FormProvider>
       </ScrollView>
-      <ActionBar>
+      <ScreenFooter isRow>
         <Button
           variant="secondary"
           label={t('searches.filters.reset')}
@@ -52,10 +60,14 @@ export function FilterSheet({
         />
         <Button
           label={t('searches.filters.apply')}
-          style={actionBarStyles.button}
+          style={styles.button}
           onPress={() => applyFilters()}
         />
-      </ActionBar>
+      </ScreenFooter>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {flex: 1},
+});

@@ -60,9 +60,8 @@ export function LocateButton({onLocated}: LocateButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   button: {
-    position: 'absolute',
-    top: space.md,
-    right: space.lg,
+    alignSelf: 'flex-end',
+    margin: space.lg,
     borderRadius: radius.pill,
     backgroundColor: palette.surface,
     boxShadow: boxShadow.floating,

@@ -2,7 +2,7 @@ import {useDevice} from '@core/device';
 import {ListingList, useUnconfiguredStatus} from '@features/listings';
 import type {Place} from '@porchnote/contracts';
 import {useNavigation} from '@react-navigation/native';
-import {Banner, Button, QueryView, Screen} from '@shared/components';
+import {Banner, Button, RefreshErrorBanner, Screen} from '@shared/components';
 import {hashKey} from '@tanstack/react-query';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -93,20 +93,18 @@ export function MapSearch({initialSearch}: MapSearchProps): ReactNode {
         }>
         <CoveredView cover={(isListVisible || !hasMap) && list}>
           {hasMap && (
-            <QueryView query={{...query, data: pins}}>
-              {() => (
-                <ResultsMap
-                  ListingMap={ListingMap}
-                  pins={pins}
-                  listings={listings}
-                  filters={criteria.filters}
-                  cameraBox={search.cameraBox}
-                  onVisibleBoxChange={search.setVisibleBox}
-                  onMoveCamera={search.moveCamera}
-                  onShowList={() => setIsListVisible(true)}
-                />
-              )}
-            </QueryView>
+            <ResultsMap
+              ListingMap={ListingMap}
+              pins={pins}
+              listings={listings}
+              filters={criteria.filters}
+              cameraBox={search.cameraBox}
+              onVisibleBoxChange={search.setVisibleBox}
+              onMoveCamera={search.moveCamera}
+              onShowList={() => setIsListVisible(true)}
+              visibleBox={bbox}
+              banner={<RefreshErrorBanner {...query} />}
+            />
           )}
         </CoveredView>
       </PlaceSearch>

@@ -1,4 +1,8 @@
-import {UNPERSISTED_QUERY, useEndpointQuery} from '@core/api';
+import {
+  UNPERSISTED_QUERY,
+  useEndpointMutation,
+  useEndpointQuery,
+} from '@core/api';
 import {endpoints, normalizeLine, type Place} from '@porchnote/contracts';
 import {QueryView, SearchField, StatusView} from '@shared/components';
 import {palette, space} from '@shared/constants/theme.config';
@@ -60,11 +64,21 @@ export function PlaceSearch({
   const [text, setText] = useState('');
   const query = normalizeLine(text);
   const debouncedQuery = useDebouncedValue(query);
+  const placeLookup = useEndpointMutation(endpoints.searchPlaces);
 
   function pickPlace(place: Place): void {
     Keyboard.dismiss();
     setText('');
     onPick(place);
+  }
+
+  function pickBestMatch(): void {
+    if (query !== '') {
+      placeLookup.mutate(
+        {querystring: {query}},
+        {onSuccess: ({places: [place]}) => place && pickPlace(place)},
+      );
+    }
   }
 
   return (
@@ -74,6 +88,7 @@ export function PlaceSearch({
           label={t('searches.place.label')}
           value={text}
           onChangeText={setText}
+          onSubmitEditing={pickBestMatch}
           style={styles.field}
         />
         {trailing}

@@ -9,8 +9,9 @@ import type {
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ComponentType, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getClusterCameraBox, getNearbyBox} from '../utils/mapGeometry';
+import {mergeOverlappingPins, type MapSize} from '../utils/mergePins';
 import {LocateButton} from './LocateButton';
 import {PinCard} from './PinCard';
 import {ViewToggle} from './ViewToggle';
@@ -20,11 +21,14 @@ interface ResultsMapProps extends Pick<
   'cameraBox' | 'onVisibleBoxChange'
 > {
   ListingMap: ComponentType<ListingMapProps>;
+  visibleBox: BoundingBox;
   pins: MapPin[];
   listings: Listing[];
   filters: ListingFilters;
   onMoveCamera: (bbox: BoundingBox) => void;
   onShowList: () => void;
+  /** Drawn over the map: resizing the map for it would change the visible box and start another request. */
+  banner: ReactNode;
 }
 
 function formatPinLabel({listingId, listingCount, price}: MapPin): string {
@@ -35,6 +39,8 @@ function formatPinLabel({listingId, listingCount, price}: MapPin): string {
 
 export function ResultsMap({
   ListingMap,
+  visibleBox,
+  banner,
   pins,
   listings,
   filters,
@@ -48,9 +54,14 @@ export function ResultsMap({
   const selectedListingId = pins.some(pin => pin.listingId === pressedListingId)
     ? pressedListingId
     : null;
+  const [mapSize, setMapSize] = useState<MapSize>(useWindowDimensions());
   const labeledPins = useMemo(
-    () => pins.map(pin => ({...pin, label: formatPinLabel(pin)})),
-    [pins],
+    () =>
+      mergeOverlappingPins(pins, visibleBox, mapSize).map(pin => ({
+        ...pin,
+        label: formatPinLabel(pin),
+      })),
+    [pins, visibleBox, mapSize],
   );
 
   function openCluster({bbox, listingCount}: MapPin): void {
@@ -73,14 +84,19 @@ export function ResultsMap({
   }
 
   return (
-    <View style={styles.frame}>
-      <ListingMap
-        {...mapProps}
-        pins={labeledPins}
-        selectedListingId={selectedListingId}
-        onPinPress={selectPin}
-        onMapPress={() => setPressedListingId(null)}
-      />
+    <>
+      <View
+        style={StyleSheet.absoluteFill}
+        onLayout={event => setMapSize(event.nativeEvent.layout)}>
+        <ListingMap
+          {...mapProps}
+          pins={labeledPins}
+          selectedListingId={selectedListingId}
+          onPinPress={selectPin}
+          onMapPress={() => setPressedListingId(null)}
+        />
+      </View>
+      {banner}
       <LocateButton
         onLocated={position => onMoveCamera(getNearbyBox(position))}
       />
@@ -93,10 +109,6 @@ export function ResultsMap({
           onClose={() => setPressedListingId(null)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {flex: 1},
-});

@@ -1,5 +1,4 @@
 import {useCurrentUser} from '@core/session';
-import {ActionBar, actionBarStyles} from '@features/listings';
 import {MAX_SEARCH_NAME_LENGTH} from '@porchnote/contracts';
 import {
   Banner,
@@ -10,11 +9,13 @@ import {
   ScrollContent,
   SwitchRow,
   UnsavedChangesGuard,
+  ScreenFooter,
 } from '@shared/components';
 import {describeError} from '@shared/utils/describeError';
 import type {ReactNode} from 'react';
 import {FormProvider, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useDeleteSearch} from '../hooks/useDeleteSearch';
 import {useSavedSearchEditor} from '../hooks/useSavedSearchEditor';
 import type {SavedSearchDraft} from '../utils/savedSearchForm';
@@ -93,23 +94,23 @@ export function SavedSearchEditor({draft}: SavedSearchEditorProps): ReactNode {
           message={describeError(editor.saveError)}
         />
       )}
-      <ActionBar>
+      <ScreenFooter isRow>
         {!isBoardCopy && (
           <Button
             variant="secondary"
             label={t('searches.editor.share')}
             disabled={isSaving}
-            style={actionBarStyles.button}
+            style={styles.button}
             onPress={() => editor.shareSearch()}
           />
         )}
         <Button
           label={t('common.save')}
           isBusy={isSaving}
-          style={actionBarStyles.button}
+          style={styles.button}
           onPress={() => editor.saveSearch()}
         />
-      </ActionBar>
+      </ScreenFooter>
       <UnsavedChangesGuard
         hasUnsavedChanges={
           form.formState.isDirty && !isSaving && !deletion.isDeleting
@@ -119,3 +120,7 @@ export function SavedSearchEditor({draft}: SavedSearchEditorProps): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {flex: 1},
+});

@@ -15,7 +15,12 @@ interface BoxMeasurements extends Coordinates {
   height: number;
 }
 
-function measureBox([west, south, east, north]: BoundingBox): BoxMeasurements {
+export function measureBox([
+  west,
+  south,
+  east,
+  north,
+]: BoundingBox): BoxMeasurements {
   return {
     lng: (west + east) / 2,
     lat: (south + north) / 2,
