@@ -21,7 +21,7 @@ export const PAYMENT_PARTS = [
   'insurance',
   'hoa',
 ] as const;
-export type PaymentPart = (typeof PAYMENT_PARTS)[number];
+type PaymentPart = (typeof PAYMENT_PARTS)[number];
 export type MonthlyPayment = Record<PaymentPart | 'total', number>;
 
 function calculatePrincipalAndInterest({

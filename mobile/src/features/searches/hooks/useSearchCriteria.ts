@@ -5,6 +5,7 @@ import {
   type ListingFilters,
   type Place,
 } from '@porchnote/contracts';
+import type {QueryState} from '@shared/components';
 import {useState} from 'react';
 import {DEFAULT_FILTERS} from '../utils/describeFilters';
 import {CONTIGUOUS_US, isFittedToBox} from '../utils/mapGeometry';
@@ -12,28 +13,21 @@ import type {SearchCriteria, SearchSnapshot} from './lastSearch';
 
 export type InitialSearch = Pick<SearchSnapshot, 'criteria' | 'bbox'>;
 
-interface InitialSearchQuery {
-  data: InitialSearch | undefined;
-  error: unknown;
-  refetch: () => Promise<unknown>;
-}
-
 /** The restored search or, at first, the city with the most listings. */
 export function useInitialSearch(
   restoredSearch: SearchSnapshot | undefined,
-): InitialSearchQuery {
+): QueryState<InitialSearch> {
   const {data, error, refetch} = useEndpointQuery(
     endpoints.searchPlaces,
     {querystring: {}},
-    {...UNPERSISTED_QUERY, enabled: !restoredSearch, staleTime: 'static'},
+    {...UNPERSISTED_QUERY, enabled: !restoredSearch},
   );
   const place = data?.places[0] ?? null;
   const firstSearch = data && {
     criteria: {place, filters: DEFAULT_FILTERS},
     bbox: place?.bbox ?? CONTIGUOUS_US,
   };
-  const initialSearch = restoredSearch ?? firstSearch;
-  return {data: initialSearch, error: initialSearch ? null : error, refetch};
+  return {data: restoredSearch ?? firstSearch, error, refetch};
 }
 
 interface SearchControls extends InitialSearch {

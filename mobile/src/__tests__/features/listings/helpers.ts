@@ -1,0 +1,39 @@
+import {randomUUID} from 'node:crypto';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildCollaboration} from '../../support';
+
+export const FIRST_BOARD = buildCollaboration({
+  otherMember: {name: 'Ann Agent'},
+});
+export const SECOND_BOARD = buildCollaboration({
+  id: randomUUID(),
+  otherMember: {name: 'Bea Broker'},
+});
+
+export function buildBoardList(...collaborations) {
+  return {collaborations, nextCursor: null, totalUnreadCount: 0};
+}
+
+export function buildListingPage(...listings) {
+  return {listings, nextCursor: null};
+}
+
+export function createPendingResponse() {
+  return new Promise(() => {});
+}
+
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, {name}));
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function waitForLastRequest(server, endpointName, expectedRequest) {
+  return waitFor(() =>
+    expect(server.getRequests(endpointName).at(-1)).toMatchObject(
+      expectedRequest,
+    ),
+  );
+}
