@@ -1,13 +1,34 @@
 import {once} from 'node:events';
-import {createServer, type AddressInfo} from 'node:net';
+import {connect, createServer, type AddressInfo} from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-/** Resolves `port` if it is free and rejects otherwise. For 0, it resolves any free port. */
-export async function probePort(port: number): Promise<number> {
-  const server = createServer().listen(port, LOOPBACK_HOST);
+export const DEV_PORTS = {
+  api: 3000,
+  listingFeed: 3001,
+  identityProvider: 3002,
+  preview: 5173,
+  metro: 8081,
+};
+
+export function formatLoopbackUrl(port: number): string {
+  return `http://${LOOPBACK_HOST}:${port}`;
+}
+
+export async function findFreePort(): Promise<number> {
+  const server = createServer().listen(0, LOOPBACK_HOST);
   await once(server, 'listening');
-  const address = server.address() as AddressInfo;
+  const {port} = server.address() as AddressInfo;
   await once(server.close(), 'close');
-  return address.port;
+  return port;
+}
+
+export function isPortListening(port: number): Promise<boolean> {
+  const socket = connect(port, LOOPBACK_HOST);
+  return once(socket, 'connect')
+    .then(
+      () => true,
+      () => false,
+    )
+    .finally(() => socket.destroy());
 }

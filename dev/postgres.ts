@@ -43,14 +43,36 @@ async function runAdminQuery(
   }
 }
 
-/** Creates the database if it does not exist, and returns its URL. */
-export async function ensureDatabase(databaseName: string): Promise<string> {
+async function createDatabase(databaseName: string): Promise<string> {
+  await runAdminQuery(`create database ${pg.escapeIdentifier(databaseName)}`);
+  return getDatabaseUrl(databaseName);
+}
+
+async function dropDatabase(databaseName: string): Promise<void> {
+  await runAdminQuery(
+    `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
+  );
+}
+
+/**
+ * Creates the database if it does not exist, and returns its URL. It gets its name only
+ * after `seedDatabase` has finished and disconnected, so an interrupted seed starts over.
+ */
+export async function ensureDatabase(
+  databaseName: string,
+  seedDatabase: (databaseUrl: string) => Promise<void>,
+): Promise<string> {
   const {rowCount} = await runAdminQuery(
     'select from pg_database where datname = $1',
     [databaseName],
   );
   if (rowCount === 0) {
-    await runAdminQuery(`create database ${pg.escapeIdentifier(databaseName)}`);
+    const stagingName = `${databaseName}_staging`;
+    await dropDatabase(stagingName);
+    await seedDatabase(await createDatabase(stagingName));
+    await runAdminQuery(
+      `alter database ${pg.escapeIdentifier(stagingName)} rename to ${pg.escapeIdentifier(databaseName)}`,
+    );
   }
   return getDatabaseUrl(databaseName);
 }
@@ -63,9 +85,7 @@ export interface TemporaryDatabase {
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const databaseName = `porchnote_tmp_${randomBytes(6).toString('hex')}`;
   return {
-    url: await ensureDatabase(databaseName),
-    async drop() {
-      await runAdminQuery(`drop database ${databaseName} with (force)`);
-    },
+    url: await createDatabase(databaseName),
+    drop: () => dropDatabase(databaseName),
   };
 }

@@ -1,8 +1,13 @@
 import {fileURLToPath} from 'node:url';
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
-import type {InlineConfig, Plugin, ProxyOptions} from 'vite';
-import {APP_PATH_ALIAS} from '../pathAliases';
+import {
+  defaultClientConditions,
+  type InlineConfig,
+  type Plugin,
+  type ProxyOptions,
+} from 'vite';
+import {APP_PATH_ALIAS} from '../pathAliases.ts';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
 const PAGES = ['index.html', 'phone.html', 'oauth-callback.html'];
@@ -28,6 +33,7 @@ const workletsPlugin = {
         babelrc: false,
         configFile: false,
         retainLines: true,
+        parserOpts: {plugins: ['jsx', 'typescript']},
         plugins: [
           [
             'react-native-worklets/plugin',
@@ -60,6 +66,8 @@ export function createViteConfig(
         APP_PATH_ALIAS,
         {find: /^react-native$/, replacement: 'react-native-web'},
       ],
+      // This selects the carousel's source. Its build holds worklets that an incompatible plugin compiled.
+      conditions: ['react-native', ...defaultClientConditions],
       extensions: EXTENSIONS,
     },
     optimizeDeps: {

@@ -29,7 +29,11 @@ export async function saveSearch(
   const {listings} = await owner.callEndpoint(endpoints.searchListings, {
     querystring: filters,
   });
-  return {savedSearchId: id, listings};
+  // A listing without a position also withholds its street address.
+  return {
+    savedSearchId: id,
+    listings: listings.filter(({lat}) => lat !== null),
+  };
 }
 
 export async function postPhoto(

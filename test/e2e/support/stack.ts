@@ -9,7 +9,11 @@ import {
   joinBoard,
 } from '../../../dev/apiActions';
 import {startBackend} from '../../../dev/backend';
-import {LOOPBACK_HOST, probePort} from '../../../dev/ports';
+import {
+  formatLoopbackUrl,
+  LOOPBACK_HOST,
+  findFreePort,
+} from '../../../dev/ports';
 import {createTemporaryDatabase} from '../../../dev/postgres';
 import {createServerProxy} from '../../../dev/preview/viteConfig';
 
@@ -56,8 +60,8 @@ function createApiHelpers(serverUrl) {
 export async function startStack({listingCount = LISTING_COUNT} = {}) {
   const database = await createTemporaryDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'porchnote-media-'));
-  const previewPort = await probePort(0);
-  const previewUrl = `http://${LOOPBACK_HOST}:${previewPort}`;
+  const previewPort = await findFreePort();
+  const previewUrl = formatLoopbackUrl(previewPort);
   const backend = await startBackend({
     databaseUrl: database.url,
     mediaDirectory,
