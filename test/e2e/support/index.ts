@@ -20,7 +20,7 @@ export const test = base.extend({
 
   // A worker's tests share one stack, so each creates its own users.
   stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    // Playwright reads a fixture's dependencies from this pattern.
     async ({}, provideFixture) => {
       const stack = await startStack();
       await provideFixture(stack);
