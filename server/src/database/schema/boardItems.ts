@@ -60,6 +60,9 @@ export const boardItems = pgTable(
     index('board_items_listing_idx')
       .on(table.collaborationId, table.listingId)
       .where(isNotNull(table.listingId)),
+    index('board_items_share_idx')
+      .on(table.collaborationId, table.createdAt, table.listingId)
+      .where(sql`${table.kind} = 'listing'`),
     index('board_items_media_idx')
       .on(table.mediaKey)
       .where(isNotNull(table.mediaKey)),

@@ -1,43 +1,24 @@
-import type {BoardHome, BoardItem} from '@porchnote/contracts';
-import {isNotNull} from 'drizzle-orm';
+import type {BoardHome} from '@porchnote/contracts';
+import {sql} from 'drizzle-orm';
 import type {QueryExecutor} from '../../database/connection';
-import {boardItems} from '../../database/schema';
-import {findItems, type BoardRequest} from './snapshot';
+import {BOARD_ITEM_JSON} from '../../database/schema';
+import {requireMembership} from '../collaborations/membership';
+import type {BoardRequest} from './queries';
 
-const REACTION_ORDER = ['like', null, 'dislike'];
-
-function createHome(listingId: string, items: BoardItem[]): BoardHome {
-  return {
-    listingId,
-    reactionValue:
-      items.findLast(item => item.kind === 'feedback')?.reactionValue ?? null,
-    notes: items.filter(item => item.kind === 'note'),
-  };
-}
+const LATEST_REACTION = sql`(array_agg(reaction_value order by sequence_number desc) filter (where kind = 'feedback'))[1]`;
 
 /** Lists liked homes, then those without a reaction, then disliked ones; in each group, the latest mention comes first. */
 export async function listHomes(
   executor: QueryExecutor,
-  request: BoardRequest,
+  {userId, collaborationId}: BoardRequest,
 ): Promise<BoardHome[]> {
-  const {items} = await findItems(
-    executor,
-    request,
-    isNotNull(boardItems.listingId),
-  );
-  const itemsByListingId = new Map<string, BoardItem[]>();
-  for (const item of items.toReversed()) {
-    const listingId = item.listingId as string;
-    itemsByListingId.set(listingId, [
-      item,
-      ...(itemsByListingId.get(listingId) ?? []),
-    ]);
-  }
-  return [...itemsByListingId]
-    .map(([listingId, listingItems]) => createHome(listingId, listingItems))
-    .sort(
-      (first, second) =>
-        REACTION_ORDER.indexOf(first.reactionValue) -
-        REACTION_ORDER.indexOf(second.reactionValue),
-    );
+  await requireMembership(executor, userId, collaborationId);
+  const {rows} = await executor.execute<BoardHome>(sql`
+    select listing_id as "listingId", ${LATEST_REACTION} as "reactionValue",
+      coalesce(json_agg(${BOARD_ITEM_JSON} order by sequence_number) filter (where kind = 'note'), '[]') as notes
+    from board_items
+    where collaboration_id = ${collaborationId} and listing_id is not null
+    group by listing_id
+    order by array_position(array['like', null, 'dislike'], ${LATEST_REACTION}), max(sequence_number) desc`);
+  return rows;
 }

@@ -60,13 +60,12 @@ export interface ListingPage {
 }
 
 export function matchAfterCursor(
-  sortedAt: SQLWrapper,
+  [sortedAt, listingId]: [SQLWrapper, SQLWrapper],
   cursor: string | undefined,
 ): SQL | undefined {
   const sortKey = parseCursor(cursor, sortKeySchema);
   return (
-    sortKey &&
-    sql`(${sortedAt}, ${listings.id}) < (${sortKey[0]}, ${sortKey[1]})`
+    sortKey && sql`(${sortedAt}, ${listingId}) < (${sortKey[0]}, ${sortKey[1]})`
   );
 }
 
@@ -83,7 +82,7 @@ export function selectNewestSortKeys(
       and(
         listings.isAvailable,
         condition,
-        matchAfterCursor(listings.updatedAt, cursor),
+        matchAfterCursor([listings.updatedAt, listings.id], cursor),
       ),
     )
     .orderBy(desc(listings.updatedAt), desc(listings.id))

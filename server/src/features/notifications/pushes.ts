@@ -11,11 +11,11 @@ export interface Push {
 
 /** True if the user of the current `notifications` row muted its board or turned its type off. */
 export const IS_NOTIFICATION_MUTED = sql<boolean>`(
-  exists (
-    select from board_members
+  (
+    select board_members.is_muted from board_members
     where board_members.collaboration_id = notifications.collaboration_id
-      and board_members.user_id = notifications.user_id and board_members.is_muted
-  ) or not (
+      and board_members.user_id = notifications.user_id
+  ) is true or not (
     select users.notification_settings -> case notifications.type
       when 'board_update' then 'boardUpdates'
       when 'listing_alert' then 'listingAlerts'

@@ -18,10 +18,10 @@ export type NotificationRow = typeof notifications.$inferSelect;
 
 /** Matches the notifications of `userId`, without those of deleted boards. */
 export function isVisibleTo(userId: string): SQL {
-  return sql`(${notifications.userId} = ${userId} and not exists (
-    select from collaborations
-    where collaborations.id = notifications.collaboration_id and collaborations.deleted_at is not null
-  ))`;
+  // A scalar subquery is an index lookup per row. For NOT EXISTS, the planner scans every collaboration.
+  return sql`(${notifications.userId} = ${userId} and (
+    select collaborations.deleted_at from collaborations where collaborations.id = notifications.collaboration_id
+  ) is null)`;
 }
 
 /** Matches the one `board_update` row of a user and a board. */
