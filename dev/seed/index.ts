@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout} from 'node:timers/promises';
 import {endpoints} from '@porchnote/contracts';
 import {
   createAccount,
@@ -18,6 +19,8 @@ import {saveSearch} from './boardActions';
 import {seedCondoBoard} from './condoBoard';
 import {seedHouseBoard} from './houseBoard';
 import {INVITED_CONTACT, TEST_LOGINS, UNINVITED_CONTACTS} from './people';
+
+const TRANSCRIPTION_POLL_INTERVAL_MS = 200;
 
 interface SeededBoards {
   houseBoard: Board;
@@ -62,10 +65,16 @@ async function seedVoiceNote({agent, contactId}: Board): Promise<void> {
     'voice-note.m4a',
     SAMPLE_RECORDING,
   );
-  await agent.callEndpoint(endpoints.createVoiceNote, {
+  let voiceNote = await agent.callEndpoint(endpoints.createVoiceNote, {
     params: {contactId},
     body: {id: randomUUID(), audioKey, durationSec: 24},
   });
+  while (voiceNote.state === 'transcribing') {
+    await setTimeout(TRANSCRIPTION_POLL_INTERVAL_MS);
+    voiceNote = await agent.callEndpoint(endpoints.getVoiceNote, {
+      params: {voiceNoteId: voiceNote.id},
+    });
+  }
 }
 
 /** Fills an empty database through the API. */
