@@ -1,7 +1,7 @@
 import type {Listing} from '@porchnote/contracts';
 import {cardStyles, Touchable} from '@shared/components';
 import {radius, space} from '@shared/constants/theme.config';
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useOpenListing, type ListingOrigin} from '../hooks/useOpenListing';
 import {ListingHeadline} from './ListingHeadline';
@@ -12,10 +12,7 @@ interface ListingCardProps extends ListingOrigin {
   listing: Listing;
 }
 
-export const ListingCard = memo(function ListingCard({
-  listing,
-  ...origin
-}: ListingCardProps): ReactNode {
+export function ListingCard({listing, ...origin}: ListingCardProps): ReactNode {
   const openListing = useOpenListing(origin);
   // The reaction buttons are siblings of the card's button, because a screen reader skips nested ones.
   return (
@@ -31,7 +28,7 @@ export const ListingCard = memo(function ListingCard({
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   photo: {

@@ -1,9 +1,11 @@
 import type {Listing} from '@porchnote/contracts';
 import {QueryList, type StatusViewProps} from '@shared/components';
-import type {ComponentProps, ReactNode} from 'react';
+import {memo, type ComponentProps, type ReactNode} from 'react';
 import type {ListingOrigin} from '../hooks/useOpenListing';
 import {useUnconfiguredStatus} from '../hooks/useUnconfiguredStatus';
 import {ListingCard} from './ListingCard';
+
+const MemoizedListingCard = memo(ListingCard);
 
 interface ListingListProps extends ListingOrigin {
   query: ComponentProps<typeof QueryList>['query'];
@@ -23,7 +25,9 @@ export function ListingList({
       query={query}
       items={listings}
       emptyStatus={unconfiguredStatus ?? emptyStatus}
-      renderItem={({item}) => <ListingCard listing={item} {...origin} />}
+      renderItem={({item}) => (
+        <MemoizedListingCard listing={item} {...origin} />
+      )}
     />
   );
 }
