@@ -91,10 +91,13 @@ describe('files', () => {
     });
   });
 
-  test('a malformed type becomes application/octet-stream', async () => {
-    const {body} = await uploadMedia(agent, {type: 'not a type'});
+  test.each([
+    ['Offer.PDF', 'application/pdf'],
+    ['offer', 'application/octet-stream'],
+  ])('the name %s gives the type %s', async (fileName, expectedMime) => {
+    const {body} = await uploadMedia(agent, {fileName, type: ''});
 
-    expect(body.mediaMime).toBe('application/octet-stream');
+    expect(body.mediaMime).toBe(expectedMime);
   });
 });
 

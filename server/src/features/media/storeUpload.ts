@@ -3,6 +3,7 @@ import {rename, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {MediaKind} from '@porchnote/contracts';
 import {fileTypeFromFile} from 'file-type';
+import mimeTypes from 'mime';
 import type {ServerContext} from '../../context';
 import {media} from '../../database/schema';
 import {ApiError} from '../../errors';
@@ -35,9 +36,13 @@ function matchExtension(fileName: string, format: 'jpeg' | 'png'): string {
 }
 
 const PROCESSOR_BY_KIND: Record<MediaKind, UploadProcessor> = {
-  async file({fileName, declaredMime}, paths) {
+  async file({fileName}, paths) {
     await rename(paths.upload, paths.original);
-    return {fileName, mime: declaredMime};
+    // Phones declare no type, and Android chooses the viewer by it.
+    return {
+      fileName,
+      mime: mimeTypes.getType(fileName) ?? 'application/octet-stream',
+    };
   },
 
   async photo({fileName}, paths) {

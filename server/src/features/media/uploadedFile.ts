@@ -9,11 +9,9 @@ import {ApiError} from '../../errors';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const MAX_FILE_NAME_LENGTH = 255;
-const MIME_SYNTAX = /^[\w.+-]{1,127}\/[\w.+-]{1,127}$/;
 
 export interface UploadedFile {
   fileName: string;
-  declaredMime: string;
   chunks: AsyncIterable<Buffer>;
 }
 
@@ -78,9 +76,6 @@ export async function openUploadedFile(
   }
   return {
     fileName: sanitizeFileName(fileName || part.filename || ''),
-    declaredMime: MIME_SYNTAX.test(part.mimetype)
-      ? part.mimetype
-      : 'application/octet-stream',
     chunks: readChunks(part),
   };
 }
