@@ -16,4 +16,5 @@ await runProgram(async () => {
     }
     await server.stop();
   });
+  await server.jobRunnerExit;
 });

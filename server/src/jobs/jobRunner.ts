@@ -50,6 +50,8 @@ export async function startJobRunner(context: ServerContext): Promise<Runner> {
     pgPool: context.database.$client,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Only with batching does stop() wait until the last job's result is stored.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     logger: new Logger(
       () => (level, message) =>
         context.logger[level === 'error' ? 'error' : 'debug'](message),
