@@ -105,6 +105,7 @@ module.exports = {
   parserOptions: {ecmaVersion: 'latest'},
   plugins: ['import'],
   settings: {
+    'import/ignore': ['node_modules'],
     'import/resolver': {typescript: {project: `${__dirname}/tsconfig.json`}},
   },
   rules: {
@@ -116,7 +117,13 @@ module.exports = {
     ],
   },
   overrides: [
-    {files: ['*.cjs']},
+    {
+      files: ['*.js', '*.cjs'],
+      parserOptions: {
+        requireConfigFile: false,
+        babelOptions: {parserOpts: {plugins: ['jsx']}},
+      },
+    },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: ['test/**', '**/__tests__/**'],
