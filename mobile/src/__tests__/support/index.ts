@@ -3,3 +3,4 @@ export * from './builders';
 export {buildErrorResponse} from './contractValidation';
 export {renderApp, SERVER_URL} from './renderApp';
 export {createTestDevice} from './testDevice';
+export {enterText, fillFields, pressControl} from './userActions';

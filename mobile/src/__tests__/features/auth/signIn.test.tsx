@@ -3,9 +3,10 @@ import {
   buildAgent,
   buildErrorResponse,
   buildServerConfig,
+  fillFields,
+  pressControl,
   renderApp,
 } from '../../support';
-import {fillFields, pressControl} from './formActions';
 
 const session = {sessionToken: 'token', user: buildAgent()};
 const ssoConfig = buildServerConfig({
@@ -13,7 +14,7 @@ const ssoConfig = buildServerConfig({
 });
 
 async function submitCredentials(email = 'ann@example.com') {
-  fillFields({Email: email, Password: 'correct horse'});
+  await fillFields({Email: email, Password: 'correct horse'});
   await pressControl('Sign in');
 }
 
@@ -100,7 +101,7 @@ test('single sign-on signs a known identity in', async () => {
 
 test('a password reset request names the address that was typed', async () => {
   await renderApp({responses: {requestPasswordReset: null}});
-  fillFields({Email: ' Ann@Example.com '});
+  await fillFields({Email: ' Ann@Example.com '});
 
   await pressControl('Forgot your password?');
   await pressControl('Send link');
@@ -118,7 +119,7 @@ test('an expired reset link offers a new one', async () => {
     },
   });
   await screen.findByLabelText('New password');
-  fillFields({'New password': 'correct horse'});
+  await fillFields({'New password': 'correct horse'});
 
   await pressControl('Save and sign in');
 

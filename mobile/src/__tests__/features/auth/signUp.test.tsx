@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {buildClient, buildErrorResponse, renderApp} from '../../support';
-import {fillFields, pressControl} from './formActions';
+import {
+  buildClient,
+  buildErrorResponse,
+  fillFields,
+  pressControl,
+  renderApp,
+} from '../../support';
 
 const INVITE_LINK = 'porchnote://invite/abc123';
 const session = {sessionToken: 'token', user: buildClient()};
@@ -21,7 +26,7 @@ async function openSignUp(responseOverrides = {}) {
 
 async function submitAccount(fields = {}) {
   await screen.findByLabelText('Full name');
-  fillFields({
+  await fillFields({
     'Full name': 'Carl Client',
     Email: 'carl@example.com',
     Password: 'correct horse',
@@ -115,7 +120,7 @@ test('a client who signs in instead is then offered the invite', async () => {
   await renderApp({link: INVITE_LINK, responses});
   await pressControl('I already have an account');
 
-  fillFields({Email: 'carl@example.com', Password: 'correct horse'});
+  await fillFields({Email: 'carl@example.com', Password: 'correct horse'});
   await pressControl('Sign in');
 
   expect(await screen.findByRole('button', {name: /^Join/})).toBeOnTheScreen();

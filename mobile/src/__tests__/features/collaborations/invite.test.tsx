@@ -4,8 +4,9 @@ import {
   buildContact,
   buildErrorResponse,
   buildServerConfig,
+  pressControl,
 } from '../../support';
-import {openContact, pressControl} from '../contacts/helpers';
+import {openContact} from '../contacts/helpers';
 
 const INVITE_URL = 'https://porchnote.example/invite/token';
 

@@ -4,9 +4,10 @@ import {
   buildClient,
   buildCollaboration,
   buildErrorResponse,
+  enterText,
+  pressControl,
   renderApp,
 } from '../../support';
-import {enterText, pressControl} from '../contacts/helpers';
 
 const LINK = 'porchnote://invite/token-1';
 const EXPIRED_RESPONSE = buildErrorResponse('invite_expired');

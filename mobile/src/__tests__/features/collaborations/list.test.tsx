@@ -10,9 +10,9 @@ import {
   buildErrorResponse,
   buildNotification,
   CONTACT_ID,
+  pressControl,
   renderApp,
 } from '../../support';
-import {pressControl} from '../contacts/helpers';
 
 function buildPage(...collaborations) {
   return {collaborations, nextCursor: null, totalUnreadCount: 0};

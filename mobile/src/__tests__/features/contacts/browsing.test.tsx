@@ -1,7 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {screen, waitFor} from '@testing-library/react-native';
-import {buildContact, CLIENT_ID, CONTACT_ID, TIMESTAMP} from '../../support';
-import {enterText, openContact, openContacts, pressControl} from './helpers';
+import {
+  buildContact,
+  CLIENT_ID,
+  CONTACT_ID,
+  enterText,
+  pressControl,
+  TIMESTAMP,
+} from '../../support';
+import {openContact, openContacts} from './helpers';
 
 function buildEvent(fields) {
   return {

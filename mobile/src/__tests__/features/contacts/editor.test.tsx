@@ -1,6 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {buildContact, buildErrorResponse} from '../../support';
-import {enterText, openContact, openContacts, pressControl} from './helpers';
+import {
+  buildContact,
+  buildErrorResponse,
+  enterText,
+  pressControl,
+} from '../../support';
+import {openContact, openContacts} from './helpers';
 
 async function fillNewContact(responses = {}) {
   const app = await openContacts({

@@ -1,13 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {buildAgent, renderApp} from '../../support';
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
-}
-
-export async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import {buildAgent, pressControl, renderApp} from '../../support';
 
 export async function openContacts(responses = {}) {
   const app = await renderApp({user: buildAgent(), responses});

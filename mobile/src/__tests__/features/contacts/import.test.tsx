@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {buildErrorResponse} from '../../support';
-import {enterText, openContacts, pressControl} from './helpers';
+import {buildErrorResponse, enterText, pressControl} from '../../support';
+import {openContacts} from './helpers';
 
 async function openImport(permission, responses = {}) {
   const app = await openContacts(responses);

@@ -4,6 +4,7 @@ import {
   buildClient,
   buildListing,
   buildServerConfig,
+  pressControl,
   renderApp,
 } from '../../support';
 import {
@@ -11,7 +12,6 @@ import {
   buildListingPage,
   createPendingResponse,
   FIRST_BOARD,
-  pressControl,
 } from './helpers';
 
 const listing = buildListing();

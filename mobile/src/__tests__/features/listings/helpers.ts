@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {waitFor} from '@testing-library/react-native';
 import {buildCollaboration} from '../../support';
 
 export const FIRST_BOARD = buildCollaboration({
@@ -20,14 +20,6 @@ export function buildListingPage(...listings) {
 
 export function createPendingResponse() {
   return new Promise(() => {});
-}
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, {name}));
-}
-
-export async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export function waitForLastRequest(server, endpointName, expectedRequest) {

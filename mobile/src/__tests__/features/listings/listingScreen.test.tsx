@@ -5,15 +5,15 @@ import {
   buildBoardItem,
   buildClient,
   buildListing,
+  enterText,
+  pressControl,
   renderApp,
   SERVER_URL,
 } from '../../support';
 import {
   buildBoardList,
   createPendingResponse,
-  enterText,
   FIRST_BOARD,
-  pressControl,
   waitForLastRequest,
 } from './helpers';
 

@@ -3,13 +3,13 @@ import {
   buildClient,
   buildListing,
   buildSavedSearch,
+  pressControl,
   renderApp,
 } from '../../support';
 import {
   buildBoardList,
   buildListingPage,
   FIRST_BOARD,
-  pressControl,
   SECOND_BOARD,
   waitForLastRequest,
 } from './helpers';

@@ -8,9 +8,9 @@ import {
   buildNotification,
   buildPushMessage,
   createTestDevice,
+  pressControl,
   renderApp,
 } from '../../support';
-import {pressControl} from '../auth/formActions';
 
 const listing = buildListing({description: 'A porch that faces west.'});
 const listingAlert = buildNotification({

@@ -6,9 +6,10 @@ import {
   buildErrorResponse,
   buildServerConfig,
   createTestDevice,
+  fillFields,
+  pressControl,
   renderApp,
 } from '../../support';
-import {fillFields, pressControl} from '../auth/formActions';
 
 const user = buildAgent({name: 'Ann Agent'});
 
@@ -69,7 +70,7 @@ test('a saved name shows on the profile', async () => {
     updateCurrentUser: ({body}) => ({...user, name: body.name}),
   });
 
-  fillFields({'Full name': ' Ann  Lee '});
+  await fillFields({'Full name': ' Ann  Lee '});
   await pressControl('Save');
 
   expect(
@@ -80,14 +81,14 @@ test('a saved name shows on the profile', async () => {
 test('a change of email asks for the current password', async () => {
   await openEditor();
 
-  fillFields({Email: 'new@example.com'});
+  await fillFields({Email: 'new@example.com'});
 
   expect(await screen.findByLabelText('Current password')).toBeOnTheScreen();
 });
 
 test('leaving the editor with changes asks first', async () => {
   await openEditor();
-  fillFields({'Full name': 'Ann Lee'});
+  await fillFields({'Full name': 'Ann Lee'});
 
   await pressControl('Back');
 

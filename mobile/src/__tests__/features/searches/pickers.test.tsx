@@ -5,15 +5,15 @@ import {
   buildAgent,
   buildListing,
   buildSavedSearch,
+  enterText,
+  pressControl,
   renderApp,
 } from '../../support';
 import {
   buildBoardList,
   buildListingPage,
   createPendingResponse,
-  enterText,
   FIRST_BOARD,
-  pressControl,
   waitForLastRequest,
 } from '../listings/helpers';
 

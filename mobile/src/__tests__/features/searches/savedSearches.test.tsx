@@ -5,14 +5,14 @@ import {
   buildClient,
   buildErrorResponse,
   buildSavedSearch,
+  enterText,
+  pressControl,
   renderApp,
 } from '../../support';
 import {
   buildBoardList,
   createPendingResponse,
-  enterText,
   FIRST_BOARD,
-  pressControl,
   waitForLastRequest,
 } from '../listings/helpers';
 

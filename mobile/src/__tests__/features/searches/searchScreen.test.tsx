@@ -4,13 +4,13 @@ import {
   buildErrorResponse,
   buildListing,
   createTestDevice,
+  enterText,
+  pressControl,
   renderApp,
 } from '../../support';
 import {
   buildListingPage,
   createPendingResponse,
-  enterText,
-  pressControl,
   waitForLastRequest,
 } from '../listings/helpers';
 

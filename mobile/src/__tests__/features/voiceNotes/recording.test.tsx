@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {buildContact, buildErrorResponse} from '../../support';
-import {openContact, pressControl} from '../contacts/helpers';
+import {buildContact, buildErrorResponse, pressControl} from '../../support';
+import {openContact} from '../contacts/helpers';
 import {buildVoiceNote} from './helpers';
 
 const UPLOAD_RESPONSE = {mediaKey: randomUUID(), mediaMime: 'audio/mp4'};

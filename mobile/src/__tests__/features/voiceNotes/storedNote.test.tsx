@@ -1,6 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {buildContact, buildServerConfig} from '../../support';
-import {enterText, openContact, pressControl} from '../contacts/helpers';
+import {
+  buildContact,
+  buildServerConfig,
+  enterText,
+  pressControl,
+} from '../../support';
+import {openContact} from '../contacts/helpers';
 import {buildVoiceNote} from './helpers';
 
 const TRANSCRIPTION = {
