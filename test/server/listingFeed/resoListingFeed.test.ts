@@ -55,6 +55,19 @@ test('an empty query option removes its default', async () => {
   expect(stub.requests[0].query).toEqual({$orderby: 'ListingKey'});
 });
 
+test('status 400 names the query options that can be removed', async () => {
+  stub.pageHandlers[1] = response => response.writeHead(400).end();
+
+  await expect(readListingIds()).rejects.toThrow('"$expand=" or "$orderby="');
+});
+
+test('a relative next link is resolved against its page', async () => {
+  stub.records = [...'abc'].map(ListingKey => createResoRecord({ListingKey}));
+  answerWithNextLink('Property?page=2');
+
+  expect(await readListingIds()).toEqual(['c']);
+});
+
 test('a next link to another origin is not requested', async () => {
   answerWithNextLink(otherOriginStub.url);
 

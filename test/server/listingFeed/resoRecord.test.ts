@@ -33,6 +33,8 @@ test.each([
   {PropertyType: 'CommercialLease'},
   {InternetEntireListingDisplayYN: false},
   {InternetEntireListingDisplayYN: 'N'},
+  {InternetEntireListingDisplayYN: 'False '},
+  {InternetEntireListingDisplayYN: 0},
   {MlgCanView: false},
 ])('a record with %j is withdrawn', fields => {
   expect(mapListing(fields)).toBeNull();
@@ -69,6 +71,16 @@ test('an unusable optional field becomes null', () => {
   });
 });
 
+test('a timestamp may have an offset and seven fractional digits', () => {
+  const record = createResoRecord({
+    ModificationTimestamp: '2025-06-01T04:00:00.1234567-08:00',
+  });
+
+  expect(mapResoRecord(record).modifiedAtMs).toBe(
+    Date.parse('2025-06-01T12:00:00.123Z'),
+  );
+});
+
 test('a decimal is accepted as a string', () => {
   expect(mapListing({ListPrice: '649950.00'}).price).toBe(649_950);
 });
@@ -80,6 +92,7 @@ test.each([
   ['Residential', 'Manufactured On Land', 'manufactured'],
   ['ResidentialIncome', 'Apartment', 'multi_family'],
   ['Land', null, 'land'],
+  ['Vacant Land', null, 'land'],
   ['Commercial Sale', 'Office', 'other'],
 ])(
   'PropertyType %s with PropertySubType %s maps to %s',
@@ -92,6 +105,8 @@ test.each([
   [{BathroomsFull: 2, BathroomsHalf: 1}, 2.5],
   [{BathroomsFull: 1, BathroomsThreeQuarter: 1, BathroomsHalf: 1}, 2.25],
   [{BathroomsTotalDecimal: 2.5}, 2.5],
+  [{BathroomsFull: 2, BathroomsTotalDecimal: 2.5}, 2.5],
+  [{BathroomsFull: 2, BathroomsHalf: 1, BathroomsTotalDecimal: 2.1}, 2.5],
   [{}, 3],
 ])(
   'BathroomsTotalInteger 3 with %j maps to %d baths',
@@ -107,7 +122,10 @@ test.each([
   ['Quarterly', 450],
   ['Semi-Annually', 250],
   ['SemiAnnually', 250],
+  ['Semi-Annual', 250],
   ['Annually', 150],
+  ['Annual', 150],
+  ['Yearly', 150],
   ['One Time', 50],
 ])(
   'fees of 50 monthly and 1200 %s sum to %d a month',
@@ -133,6 +151,19 @@ test('photos are sorted by Order as a number', () => {
   expect(mapListing({Media}).photos).toEqual(
     [2, 9, 10].map(order => `https://media.example/${order}`),
   );
+});
+
+test('without MediaCategory, MimeType or the extension identifies a photo', () => {
+  const Media = [
+    {MediaURL: 'https://media.example/1', MimeType: 'image/jpeg'},
+    {MediaURL: 'https://media.example/2.jpg'},
+    {MediaURL: 'https://media.example/3', MimeType: 'application/pdf'},
+  ];
+
+  expect(mapListing({Media}).photos).toEqual([
+    'https://media.example/1',
+    'https://media.example/2.jpg',
+  ]);
 });
 
 test('documents and tours are not photos', () => {
@@ -178,6 +209,9 @@ test('land has no bedroom count', () => {
 test.each([
   {UnparsedAddress: '12 NW Alder St #4'},
   {UnparsedAddress: '12 NW Alder St #4, Seattle, WA 98103'},
+  {UnparsedAddress: '12 NW Alder St #4 Seattle WA 98103'},
+  {UnparsedAddress: '12 NW Alder St #4 SEATTLE, WA'},
+  {UnparsedAddress: '12 NW Alder St #4 , Seattle, Washington 98103'},
   {
     StreetNumber: 12,
     StreetDirPrefix: 'NW',
@@ -190,6 +224,26 @@ test.each([
     '12 NW Alder St #4, Seattle, WA 98103',
   );
 });
+
+test('a street that is named after its city keeps its name', () => {
+  expect(mapListing({UnparsedAddress: '12 Seattle Way'}).address).toBe(
+    '12 Seattle Way, Seattle, WA 98103',
+  );
+});
+
+test.each([
+  ['Apt. 4', '12 Alder #4'],
+  ['Apartment 4', '12 Alder #4'],
+  ['Unit #4', '12 Alder #4'],
+  ['N/A', '12 Alder'],
+])(
+  'UnitNumber %j gives the street address %j',
+  (UnitNumber, expectedStreet) => {
+    expect(
+      mapListing({StreetNumber: 12, StreetName: 'Alder', UnitNumber}).address,
+    ).toBe(`${expectedStreet}, Seattle, WA 98103`);
+  },
+);
 
 test('a placeholder SubdivisionName is no neighborhood', () => {
   expect(mapListing({SubdivisionName: 'N/A'}).neighborhood).toBeNull();
@@ -210,6 +264,16 @@ describe('InternetAddressDisplayYN false', () => {
 
   test('removes the street from every field', () => {
     expect(JSON.stringify(listing)).not.toMatch(/alder/i);
+  });
+
+  test('removes a description that spells the direction differently', () => {
+    expect(
+      mapListing({
+        InternetAddressDisplayYN: false,
+        UnparsedAddress: '1540 NW 56th St',
+        PublicRemarks: 'Welcome to 1540 Northwest 56th Street.',
+      }).description,
+    ).toBe('');
   });
 
   test('keeps the city, state and ZIP code', () => {

@@ -5,7 +5,7 @@ import {enumerationSchema, optionalAmountSchema} from './resoFields';
 
 /** The first pattern that matches `PropertyType` or `PropertySubType` decides. */
 const PROPERTY_TYPE_PATTERNS: [RegExp, PropertyType][] = [
-  [/^(unimproved)?land/, 'land'],
+  [/^(unimproved|vacant)?land/, 'land'],
   [/commercial|business|boatslip|parking|timeshare/, 'other'],
   [/income|multifamily|plex$/, 'multi_family'],
   [/condo|cooperative|apartment/, 'condo'],
@@ -21,8 +21,11 @@ const PAYMENTS_PER_YEAR = new Map([
   ['monthly', 12],
   ['bimonthly', 6],
   ['quarterly', 4],
+  ['semiannual', 2],
   ['semiannually', 2],
+  ['annual', 1],
   ['annually', 1],
+  ['yearly', 1],
   ['onetime', 0],
 ]);
 
@@ -53,6 +56,9 @@ function mapPropertyType(record: FactFields): PropertyType {
 }
 
 function countBathrooms(record: FactFields): number | null {
+  if (record.BathroomsHalf === null && record.BathroomsTotalDecimal) {
+    return record.BathroomsTotalDecimal;
+  }
   const showerCount =
     (record.BathroomsFull ?? 0) + 0.75 * (record.BathroomsThreeQuarter ?? 0);
   if (showerCount > 0) {

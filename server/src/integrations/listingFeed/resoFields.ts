@@ -34,8 +34,9 @@ export const enumerationSchema = allowUnusable(z.string()).transform(value =>
   (value ?? '').toLowerCase().replace(/[^a-z0-9]/g, ''),
 );
 
+/** Feeds write false as false, 0, "N" or "False". */
 export const optionalFlagSchema = allowUnusable(
-  z.union([z.boolean(), z.stringbool()]),
+  z.coerce.string().trim().pipe(z.stringbool()),
 );
 
 export const optionalUrlSchema = allowUnusable(

@@ -4,14 +4,21 @@ import type {FeedListing} from './listingFeed';
 import {
   allowUnusable,
   createNumberSchema,
+  lineSchema,
   optionalLineSchema,
 } from './resoFields';
 
-// Agents fill a mandatory SubdivisionName with these.
-const PLACEHOLDER_NAME =
+// Agents fill a mandatory SubdivisionName or UnitNumber with these.
+const PLACEHOLDER_TEXT =
   /^(n\/?a|none|other|unknown|no subdivision|not .*|[\W0]+)$/i;
+const UNIT_PREFIX = /^(unit|apartment|apt)?[ .#]*/i;
+const OPTIONAL_DIRECTION = '(n|north|s|south)?(e|east|w|west)?';
 // A cell is about 1 km wide.
 const GRID_CELLS_PER_DEGREE = 100;
+
+const meaningfulLineSchema = allowUnusable(
+  lineSchema.refine(text => !PLACEHOLDER_TEXT.test(text)),
+);
 
 export const locationFieldsSchema = z.object({
   UnparsedAddress: optionalLineSchema,
@@ -20,11 +27,11 @@ export const locationFieldsSchema = z.object({
   StreetName: optionalLineSchema,
   StreetSuffix: optionalLineSchema,
   StreetDirSuffix: optionalLineSchema,
-  UnitNumber: optionalLineSchema,
+  UnitNumber: meaningfulLineSchema,
   City: optionalLineSchema,
   StateOrProvince: optionalLineSchema,
   PostalCode: optionalLineSchema,
-  SubdivisionName: optionalLineSchema,
+  SubdivisionName: meaningfulLineSchema,
   Latitude: allowUnusable(createNumberSchema(-90, 90)),
   Longitude: allowUnusable(createNumberSchema(-180, 180)),
 });
@@ -34,15 +41,24 @@ function joinParts(parts: (string | null)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
 
+/** Some feeds end UnparsedAddress with the city, state and ZIP code, with or without commas. */
+function removeLocality(
+  address: string,
+  {City, StateOrProvince}: LocationFields,
+): string {
+  const cityIndex = [
+    ` ${City}, ${StateOrProvince} `,
+    ` ${City} ${StateOrProvince} `,
+    `, ${City}`,
+  ]
+    .map(text => `${address} `.toLowerCase().lastIndexOf(text.toLowerCase()))
+    .find(index => index > 0);
+  return address.slice(0, cityIndex).replace(/[ ,]+$/, '');
+}
+
 function formatStreetAddress(record: LocationFields): string {
   if (record.UnparsedAddress && !(record.StreetNumber && record.StreetName)) {
-    // Some feeds end UnparsedAddress with the city, state and ZIP code.
-    const cityIndex = record.UnparsedAddress.toLowerCase().lastIndexOf(
-      `, ${record.City}`.toLowerCase(),
-    );
-    return cityIndex > 0
-      ? record.UnparsedAddress.slice(0, cityIndex)
-      : record.UnparsedAddress;
+    return removeLocality(record.UnparsedAddress, record);
   }
   return joinParts(
     [
@@ -51,7 +67,7 @@ function formatStreetAddress(record: LocationFields): string {
       record.StreetName,
       record.StreetSuffix,
       record.StreetDirSuffix,
-      record.UnitNumber && record.UnitNumber.replace(/^(#|unit|apt)? ?/i, '#'),
+      record.UnitNumber && record.UnitNumber.replace(UNIT_PREFIX, '#'),
     ],
     ' ',
   );
@@ -78,9 +94,7 @@ export function mapLocation(
     address: joinParts([streetAddress, formatLocality(record)], ', '),
     hasStreetAddress: streetAddress !== '',
     city: record.City && formatCity(record),
-    neighborhood: PLACEHOLDER_NAME.test(record.SubdivisionName ?? '')
-      ? null
-      : record.SubdivisionName,
+    neighborhood: record.SubdivisionName,
     lat: hasPosition ? record.Latitude : null,
     lng: hasPosition ? record.Longitude : null,
   };
@@ -98,13 +112,17 @@ function keepAlphanumerics(text: string): string {
   return foldForSearch(text).replace(/%20|[^a-z0-9]/g, '');
 }
 
-/** Looks for the house number followed by the next word of the address, or by the one after a direction. */
+/** Looks for the house number followed by one of the address's next two words, with any spelling of a direction between them. */
 function mentionsAddress(text: string, record: LocationFields): boolean {
-  const [houseNumber, ...words] = formatStreetAddress(record).split(' ');
+  const [houseNumber, ...words] = formatStreetAddress(record)
+    .split(' ')
+    .map(keepAlphanumerics);
   return words
     .slice(0, 2)
     .some(word =>
-      keepAlphanumerics(text).includes(keepAlphanumerics(houseNumber + word)),
+      new RegExp(houseNumber + OPTIONAL_DIRECTION + word).test(
+        keepAlphanumerics(text),
+      ),
     );
 }
 

@@ -13,6 +13,7 @@ const IMAGE_URL = /^[^?#]+\.(jpe?g|png|webp|gif)([?#]|$)/i;
 const mediaItemSchema = z.object({
   MediaURL: optionalUrlSchema,
   MediaCategory: enumerationSchema,
+  MimeType: enumerationSchema,
   Order: optionalAmountSchema,
 });
 type MediaItem = z.infer<typeof mediaItemSchema>;
@@ -23,10 +24,10 @@ export const mediaFieldsSchema = z.object({
   VirtualTourURLBranded: optionalUrlSchema,
 });
 
-function isPhoto({MediaCategory, MediaURL}: MediaItem): boolean {
+function isPhoto({MediaCategory, MimeType, MediaURL}: MediaItem): boolean {
   return MediaCategory
     ? ['photo', 'image'].includes(MediaCategory)
-    : IMAGE_URL.test(MediaURL ?? '');
+    : MimeType.startsWith('image') || IMAGE_URL.test(MediaURL ?? '');
 }
 
 function isVideoOrTour({MediaCategory, MediaURL}: MediaItem): boolean {

@@ -8,6 +8,16 @@ const MAX_RETRY_COUNT = 3;
 const DEFAULT_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
+const TOKEN_HINT = '; check LISTING_FEED_TOKEN';
+const QUERY_HINT =
+  '; if the feed rejects $expand or $orderby, add "$expand=" or "$orderby=" to the query of that URL';
+const STATUS_HINTS: Record<number, string> = {
+  400: QUERY_HINT,
+  401: TOKEN_HINT,
+  403: TOKEN_HINT,
+  501: QUERY_HINT,
+};
+
 const pageSchema = z.object({
   value: z.array(z.unknown()),
   '@odata.nextLink': z.string().nullish(),
@@ -58,11 +68,8 @@ function getRetryDelayMs(response: Response): number {
 
 function parsePage(response: Response, body: string): ResoPage {
   if (!response.ok) {
-    const hint = [401, 403].includes(response.status)
-      ? '; check LISTING_FEED_TOKEN'
-      : '';
     throw new ListingFeedError(
-      `LISTING_FEED_URL answered with status ${response.status}${hint}.`,
+      `LISTING_FEED_URL answered with status ${response.status}${STATUS_HINTS[response.status] ?? ''}.`,
     );
   }
   try {
