@@ -88,6 +88,14 @@ test("a neighborhood's bbox holds its listings", async () => {
   expect(page.listings).toMatchObject([{id: 'condo'}]);
 });
 
+test('the bbox of a city with one listing extends 0.04 degrees around it', async () => {
+  const [{bbox}] = await searchPlaces('Portland, ME');
+
+  expect(bbox).toEqual(
+    [-70.3, 43.62, -70.22, 43.7].map(degrees => expect.closeTo(degrees)),
+  );
+});
+
 test.each([
   '1540 NW 56th St',
   '1540 56th',

@@ -2,7 +2,9 @@ import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {QueryExecutor} from '../../database/connection';
 import {listingAreas, listings} from '../../database/schema';
 
-const PADDING_DEGREES = 0.005;
+const MIN_PADDING_DEGREES = 0.005;
+// A few listings cover only part of their area, and a saved search must also match the next one.
+const SINGLE_LISTING_PADDING_DEGREES = {city: 0.04, neighborhood: 0.01};
 
 function selectPercentile(column: SQLWrapper, fraction: number): SQL {
   return sql`percentile_disc(${fraction}::float8) within group (order by ${column})`;
@@ -14,15 +16,16 @@ function selectAreas(
   searchKey: SQLWrapper,
   label: SQLWrapper,
 ): SQL {
+  const padding = sql`greatest(${SINGLE_LISTING_PADDING_DEGREES[kind]} / sqrt(count(*)), ${MIN_PADDING_DEGREES})`;
   return sql`
     select ${searchKey}, max(${label} collate "C"),
       ${selectPercentile(listings.lat, 0.5)},
       ${selectPercentile(listings.lng, 0.5)},
       array[
-        greatest(${selectPercentile(listings.lng, 0.01)} - ${PADDING_DEGREES}, -180),
-        greatest(${selectPercentile(listings.lat, 0.01)} - ${PADDING_DEGREES}, -90),
-        least(${selectPercentile(listings.lng, 0.99)} + ${PADDING_DEGREES}, 180),
-        least(${selectPercentile(listings.lat, 0.99)} + ${PADDING_DEGREES}, 90)
+        greatest(${selectPercentile(listings.lng, 0.01)} - ${padding}, -180),
+        greatest(${selectPercentile(listings.lat, 0.01)} - ${padding}, -90),
+        least(${selectPercentile(listings.lng, 0.99)} + ${padding}, 180),
+        least(${selectPercentile(listings.lat, 0.99)} + ${padding}, 90)
       ],
       ${kind}, count(*)
     from ${listings}
