@@ -34,5 +34,13 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
       `Cannot connect to the database in DATABASE_URL: ${error.message || error.code}.`,
     );
   });
-  return drizzle({client: pool, casing: 'snake_case'});
+  const database = drizzle({client: pool, casing: 'snake_case'});
+  // Drizzle never releases a connection whose BEGIN fails, so dropped connections would exhaust the pool.
+  database.transaction = async (...parameters) => {
+    const client = await pool.connect();
+    return drizzle({client, casing: 'snake_case'})
+      .transaction(...parameters)
+      .finally(() => client.release());
+  };
+  return database;
 }
