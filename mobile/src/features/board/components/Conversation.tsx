@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAttachments} from '../hooks/useAttachments';
 import {useItemActions} from '../hooks/useItemActions';
 import {useTimeline} from '../hooks/useTimeline';
 import {BoardProvider} from './BoardProvider';
@@ -30,6 +31,7 @@ export function Conversation({
   const {showError} = useToast();
   const insets = useSafeAreaInsets();
   const timeline = useTimeline(collaborationId, collaboration);
+  const attachments = useAttachments(collaborationId, timeline.scrollToNewest);
   const inputRef = useRef<TextInput>(null);
   // Android shows no keyboard while the closing menu's window still has the focus.
   const focusComposer = useCallback(
@@ -74,6 +76,7 @@ export function Conversation({
         ) : (
           <DraftComposer
             collaborationId={collaborationId}
+            attachments={attachments}
             inputRef={inputRef}
             onFocusRequest={focusComposer}
             onSent={timeline.scrollToNewest}

@@ -37,7 +37,7 @@ export function PhotoViewer({item}: PhotoViewerProps): ReactNode {
         {original.isLoading && (
           <ActivityIndicator
             color={palette.onPrimary}
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
           />
         )}
         {/* Only the server's copy is shared, since it has no GPS data. */}

@@ -9,12 +9,12 @@ export interface AttachmentError {
   isPermissionDenied?: boolean;
 }
 
-interface Attachments {
-  /** The photos that wait in the preview. */
+export interface Attachments {
+  /** The photos that the composer previews until they are sent. */
   photos: PickedFile[];
   errors: AttachmentError[];
   openPicker: (pickerName: keyof Pickers) => void;
-  setPhotos: (photos: PickedFile[]) => void;
+  removePhoto: (photo: PickedFile) => void;
   sendPhotos: () => Promise<void>;
   clearErrors: () => void;
 }
@@ -73,7 +73,7 @@ export function useAttachments(
     if (result.status === 'picked') {
       return pickerName === 'pickFiles'
         ? sendFiles('file', result.files)
-        : setPhotos(result.files);
+        : setPhotos([...photos, ...result.files]);
     }
     if (result.status !== 'cancelled') {
       addError({
@@ -95,7 +95,7 @@ export function useAttachments(
     photos,
     errors,
     openPicker,
-    setPhotos,
+    removePhoto: photo => setPhotos(photos.filter(other => other !== photo)),
     sendPhotos,
     clearErrors: () => setErrors([]),
   };

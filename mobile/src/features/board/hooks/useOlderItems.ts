@@ -9,7 +9,6 @@ import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 
 export interface OlderItems {
-  hasOlderItems: boolean;
   isPending: boolean;
   isError: boolean;
   loadOlderPage: () => void;
@@ -37,5 +36,5 @@ export function useOlderItems(collaborationId: string): OlderItems {
     }
   }
 
-  return {hasOlderItems, isPending, isError, loadOlderPage};
+  return {isPending, isError, loadOlderPage};
 }

@@ -9,6 +9,8 @@ export interface TimelineScroll {
   listRef: RefObject<FlashListRef<TimelineRow> | null>;
   listProps: Partial<FlashListProps<TimelineRow>>;
   isAtEnd: boolean;
+  /** FlashList suspends its position correction meanwhile, so an older page would move the content. */
+  isScrollingToRow: boolean;
   scrollToNewest: () => void;
   /** `viewPosition` is 0 for the top of the list and 1 for its bottom. */
   scrollToRow: (index: number, viewPosition: number) => void;
@@ -43,9 +45,10 @@ export function useTimelineScroll(
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   // Native events can arrive before the next render, so their handlers read this and not `isAtEnd`.
   const isFollowing = useRef(false);
-  const lastOffset = useRef(0);
+  const lastViewport = useRef({top: 0, bottom: 0});
   const keyboardInset = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
+  const [isScrollingToRow, setIsScrollingToRow] = useState(true);
   const dividerIndex = rows.findIndex(row => row.type === 'unreadDivider');
   const dividerKey = rows[dividerIndex]?.key;
   const shownDividerKey = useRef(dividerKey);
@@ -58,7 +61,9 @@ export function useTimelineScroll(
   const scrollToRow = useCallback(
     async (index: number, viewPosition: number) => {
       isFollowing.current = false;
+      setIsScrollingToRow(true);
       await listRef.current?.scrollToIndex({index, viewPosition});
+      setIsScrollingToRow(false);
       setFollowing(isScrolledToEnd(listRef.current, keyboardInset.current));
     },
     [setFollowing],
@@ -74,11 +79,16 @@ export function useTimelineScroll(
   }, []);
 
   useEffect(() => {
-    if (isBoardVisible && dividerKey !== shownDividerKey.current) {
-      shownDividerKey.current = dividerKey;
-      if (isFollowing.current && dividerIndex >= 0) {
-        scrollToRow(dividerIndex, 0);
-      }
+    if (!isBoardVisible) {
+      return;
+    }
+    const hasNewDivider =
+      dividerIndex >= 0 && dividerKey !== shownDividerKey.current;
+    shownDividerKey.current = dividerKey;
+    if (isFollowing.current && hasNewDivider) {
+      scrollToRow(dividerIndex, 0);
+    } else if (isFollowing.current) {
+      listRef.current?.scrollToEnd({animated: false});
     }
   }, [isBoardVisible, dividerKey, dividerIndex, scrollToRow]);
 
@@ -92,12 +102,21 @@ export function useTimelineScroll(
     initialScrollIndex: dividerIndex >= 0 ? dividerIndex : undefined,
     maintainVisibleContentPosition: {startRenderingFromBottom: true},
     onLoad() {
-      setFollowing(dividerIndex < 0 || isScrolledToEnd(listRef.current, 0));
-      followEnd(false);
+      const initialIndex = listRef.current?.props.initialScrollIndex ?? null;
+      if (initialIndex === null) {
+        setIsScrollingToRow(false);
+        scrollToNewest();
+      } else {
+        scrollToRow(initialIndex, 0);
+      }
     },
-    onScroll({nativeEvent: {contentOffset}}) {
-      const isScrollingUp = contentOffset.y < lastOffset.current;
-      lastOffset.current = contentOffset.y;
+    onScroll({nativeEvent: {contentOffset, layoutMeasurement}}) {
+      const top = Math.round(contentOffset.y);
+      const bottom = Math.round(contentOffset.y + layoutMeasurement.height);
+      // When the composer changes its height, only one of the two edges moves.
+      const isScrollingUp =
+        top < lastViewport.current.top && bottom < lastViewport.current.bottom;
+      lastViewport.current = {top, bottom};
       setFollowing(
         (isFollowing.current && !isScrollingUp) ||
           isScrolledToEnd(listRef.current, keyboardInset.current),
@@ -111,6 +130,7 @@ export function useTimelineScroll(
     listRef,
     listProps,
     isAtEnd,
+    isScrollingToRow,
     scrollToNewest,
     scrollToRow,
     setContentInset,

@@ -24,8 +24,6 @@ export const board = {
   emptyMessage: 'Say hello, or tap + to share a home, a search or a photo.',
 
   timeline: {
-    start: 'This is the start of your board',
-    loadOlder: 'Show earlier messages',
     loadOlderFailed: 'Couldn’t load earlier messages · Retry',
     unreadDivider: 'New messages',
     jumpToNewest: 'Jump to newest, {{count}} unread',
@@ -49,7 +47,6 @@ export const board = {
     deleteMessage: 'It will be removed from the board for both of you.',
     note: 'Note',
     photo: 'Photo',
-    photoUnavailable: 'Not downloaded yet',
     cancelUpload: 'Cancel upload',
     uploading: 'Uploading {{percent}}%',
     waitingToUpload: 'Waiting to upload',
@@ -68,7 +65,7 @@ export const board = {
     unknownHome: 'a home',
     run: '{{name}} reacted to {{count}} homes',
   },
-  reaction: {like: 'Liked', dislike: 'Disliked', none: 'No reaction yet'},
+  reaction: {like: 'Liked', dislike: 'Disliked'},
 
   composer: {
     message: 'Message',
@@ -91,8 +88,6 @@ export const board = {
     editTitle: 'Editing',
     editField: 'Edit message',
     cancelEdit: 'Cancel editing',
-    previewTitle_one: 'Send this photo',
-    previewTitle_other: 'Send {{count}} photos',
     removePhoto: 'Remove photo {{position}}',
     fileRefused: '“{{fileName}}” wasn’t sent. {{reason}}',
   },

@@ -5,7 +5,7 @@ import {
   radius,
   space,
 } from '@shared/constants/theme.config';
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type ViewToken} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -16,8 +16,12 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOlderItems} from '../../hooks/useOlderItems';
 import type {TimelineState} from '../../hooks/useTimeline';
-import {getRowKey, getRowType} from '../../utils/timelineRows';
-import {OlderItemsHeader} from './OlderItemsHeader';
+import {
+  getRowKey,
+  getRowType,
+  type TimelineRow,
+} from '../../utils/timelineRows';
+import {OlderItemsStatus} from './OlderItemsStatus';
 import {TimelineRowView} from './TimelineRowView';
 
 // A share of the list's height, not the row's, so that a row taller than the list can count as seen.
@@ -36,6 +40,17 @@ export function Timeline({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const olderItems = useOlderItems(collaborationId);
+  const loadOlderPage = timeline.isScrollingToRow
+    ? undefined
+    : olderItems.loadOlderPage;
+
+  function handleViewableRows(tokens: ViewToken<TimelineRow>[]): void {
+    timeline.markRowsRead(tokens.map(token => token.item));
+    // onStartReached does not fire again after a page that adds little height, such as folded feedback.
+    if (tokens[0]?.index === 0) {
+      loadOlderPage?.();
+    }
+  }
 
   return (
     <>
@@ -54,12 +69,11 @@ export function Timeline({
             highlightedSequenceNumber={timeline.highlightedSequenceNumber}
           />
         )}
-        ListHeaderComponent={<OlderItemsHeader {...olderItems} />}
-        onStartReached={olderItems.loadOlderPage}
+        onStartReached={loadOlderPage}
         onStartReachedThreshold={1}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({viewableItems}) =>
-          timeline.markRowsRead(viewableItems.map(token => token.item))
+          handleViewableRows(viewableItems)
         }
         renderScrollComponent={KeyboardChatScrollView}
         overrideProps={{
@@ -69,6 +83,7 @@ export function Timeline({
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
+      {!timeline.isAtEnd && <OlderItemsStatus {...olderItems} />}
       {!timeline.isAtEnd && (
         <KeyboardStickyView
           offset={{opened: insets.bottom}}
