@@ -64,7 +64,7 @@ const IMPORT_ZONES = [
   },
 ];
 
-// Node and Chromium have these, so tests and the preview would not reveal their use.
+// These are missing or incomplete on a phone. Node and Chromium have them, so no test would reveal their use.
 const GLOBALS_MISSING_IN_HERMES = [
   'Buffer',
   'crypto',
@@ -73,6 +73,7 @@ const GLOBALS_MISSING_IN_HERMES = [
   'location',
   'navigator',
   'process',
+  'ReadableStream',
   'structuredClone',
   'TextDecoder',
   'URL',
@@ -90,6 +91,23 @@ const PROPERTIES_MISSING_IN_HERMES = [
   ].map(property => ({object: 'Intl', property})),
   ...['any', 'timeout'].map(property => ({object: 'AbortSignal', property})),
   ...['throwIfAborted', 'toSorted'].map(property => ({property})),
+];
+// The types and the browser accept these props, but iOS and Android ignore them.
+const PROPS_IGNORED_ON_NATIVE = [
+  {
+    selector:
+      'JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name="aria-live"]',
+    message: 'Text ignores aria-live. Use accessibilityLiveRegion.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|FlashList|FlatList|ScrollView|Switch)$/] > JSXAttribute[name.name=/^aria-/]',
+    message: 'This component ignores aria-* props. Use accessibility* props.',
+  },
+  {
+    selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+    message: 'iOS ignores role="slider". Use accessibilityRole="adjustable".',
+  },
 ];
 
 module.exports = {
@@ -147,6 +165,7 @@ module.exports = {
         'no-console': 'error',
         'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
         'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+        'no-restricted-syntax': ['error', ...PROPS_IGNORED_ON_NATIVE],
         'react-native/no-color-literals': 'error',
       },
     },

@@ -42,7 +42,7 @@ export function Banner({
         variant="detail"
         color={color}
         role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.message}>
         {message}
       </ThemedText>

@@ -49,7 +49,7 @@ export function LoadingView(): ReactNode {
       <ActivityIndicator
         size="large"
         color={palette.primary}
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
       />
     </View>
   );

@@ -69,7 +69,7 @@ export function TextField({
           variant="detail"
           color="error"
           role="alert"
-          aria-live="polite">
+          accessibilityLiveRegion="polite">
           {errorMessage}
         </ThemedText>
       )}

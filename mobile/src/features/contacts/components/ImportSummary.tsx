@@ -32,7 +32,10 @@ export function ImportSummary({
             icon={addedCount > 0 ? 'check' : 'information-outline'}
             size={72}
           />
-          <ThemedText variant="title" role="heading" aria-live="polite">
+          <ThemedText
+            variant="title"
+            role="heading"
+            accessibilityLiveRegion="polite">
             {t('contacts.importResult', {addedCount, skippedCount})}
           </ThemedText>
         </View>

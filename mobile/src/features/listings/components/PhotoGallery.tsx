@@ -41,7 +41,7 @@ export function PhotoGallery({photos}: PhotoGalleryProps): ReactNode {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('listings.photos')}
       aria-valuetext={positionText}
       accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}

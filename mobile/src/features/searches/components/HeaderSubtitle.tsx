@@ -12,7 +12,7 @@ export function HeaderSubtitle({parts}: HeaderSubtitleProps): ReactNode {
     <ThemedText
       variant="caption"
       color="textMuted"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       numberOfLines={1}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
       {joinParts(parts)}
