@@ -13,7 +13,7 @@ import {permissions} from './permissions';
 import {pickers} from './pickers';
 import {clipboard, shareSheet} from './sharing';
 import {createSingleSignOn} from './singleSignOn';
-import {createKeychain, createStorage} from './storage';
+import {createStorage, keychain} from './storage';
 import {createNetworkMonitor, lifecycle} from './systemState';
 import {VideoPlayer} from './VideoPlayer';
 
@@ -32,7 +32,7 @@ export function createNativeDevice({
     audioRecorder: createAudioRecorder(),
     clipboard,
     files,
-    keychain: createKeychain(),
+    keychain,
     lifecycle,
     links: createLinks(),
     location: createLocationProvider(),
