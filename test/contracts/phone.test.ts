@@ -23,14 +23,20 @@ test.each([
   expect(phoneSchema.parse(text)).toBe('+12065550142');
 });
 
-test.each(['555-0142', '411', '*86', 'call me', '+1 206 555 01423'])(
-  'phoneSchema refuses %j',
-  text => {
-    expect(phoneSchema.safeParse(text).error.issues[0].message).toBe(
-      'invalid_phone',
-    );
-  },
-);
+test.each([
+  '555-0142',
+  '411',
+  '*86',
+  'call me',
+  '+1 206 555 01423',
+  '1 206 555 014',
+  '310-1234',
+  '0412 345 678',
+])('phoneSchema refuses %j', text => {
+  expect(phoneSchema.safeParse(text).error.issues[0].message).toBe(
+    'invalid_phone',
+  );
+});
 
 test('optionalPhoneSchema parses a blank field to null', () => {
   expect(optionalPhoneSchema.parse(' ')).toBeNull();
