@@ -20,6 +20,12 @@ test('formatSenderName truncates to 40 characters', () => {
   expect(formatSenderName('a'.repeat(100))).toHaveLength(40);
 });
 
+test('formatSenderName truncates at a word boundary', () => {
+  expect(formatSenderName('Maria Hernandez-Villanueva, Evergreen Realty')).toBe(
+    'Maria Hernandez-Villanueva, Evergreen',
+  );
+});
+
 test('the invite message ends with the no-reply notice', () => {
   expect(
     formatInviteMessage('Ann', 'https://porchnote.example/invite/abc'),
