@@ -23,18 +23,21 @@ export interface FormFieldProps<
 > extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: Path<Values>;
+  /** A field whose error a change of this one can resolve. */
+  dependentName?: Path<Values>;
 }
 
 /** A TextField bound to a react-hook-form value. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentName,
   ...props
 }: FormFieldProps<Values, Output>): ReactNode {
   const {
     field,
     fieldState: {error},
-  } = useController({control, name});
+  } = useController({control, name, rules: {deps: dependentName}});
   return (
     <TextField
       ref={field.ref}

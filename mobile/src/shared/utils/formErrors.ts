@@ -9,7 +9,7 @@ export function setFormError<Values extends FieldValues>(
 ): void {
   const fieldErrors = Object.entries(
     error instanceof CodedError ? error.fieldErrors : {},
-  ).filter(([name]) => name in form.getValues());
+  ).filter(([name]) => form.getValues(name as Path<Values>) !== undefined);
   for (const [name, message] of fieldErrors) {
     form.setError(name as Path<Values>, {message}, {shouldFocus: true});
   }

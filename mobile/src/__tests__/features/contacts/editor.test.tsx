@@ -154,3 +154,15 @@ test('an invited contact cannot be removed', async () => {
   await screen.findByLabelText('Name');
   expect(screen.queryByLabelText('Remove contact')).toBeNull();
 });
+
+test('entering an email clears the missing address error of the phone field', async () => {
+  await openContacts();
+  await pressControl('Add contact');
+  await enterText('Name', 'Dana Lee');
+  await pressControl('Save');
+  await screen.findByText('Enter a phone number or an email.');
+
+  await enterText('Email', 'dana@example.com');
+
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+});

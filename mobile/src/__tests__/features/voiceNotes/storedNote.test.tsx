@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {
   buildContact,
+  buildErrorResponse,
   buildServerConfig,
   enterText,
   pressControl,
@@ -45,6 +46,20 @@ test('saving sends the edited transcript and fields', async () => {
     transcript: 'They like Ballard and Fremont.',
     extracted: {budget: '$600k', areas: ['Ballard', 'Fremont']},
   });
+});
+
+test("the server's refusal of a merged field shows beside that field", async () => {
+  await openNote(TRANSCRIPTION, {
+    saveVoiceNote: buildErrorResponse('invalid_request', {
+      'extracted.other': 'too_long',
+    }),
+  });
+
+  await pressControl('Save to contact');
+
+  expect(await screen.findByHintText('This is too long.')).toBe(
+    screen.getByLabelText('Other'),
+  );
 });
 
 test('without a transcriber the fields are entered manually', async () => {

@@ -55,6 +55,7 @@ export function ContactForm({contact}: ContactFormProps): ReactNode {
             {...keyboardPresets.email}
             control={control}
             name="email"
+            dependentName="phone"
             label={t('contacts.email')}
             hint={t(
               isInvited
