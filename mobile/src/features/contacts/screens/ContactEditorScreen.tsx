@@ -26,7 +26,7 @@ export function ContactEditorScreen({
   return (
     <Screen
       title={t(contactId ? 'contacts.editTitle' : 'contacts.newTitle')}
-      offlineMessage={t('contacts.saveOffline')}>
+      offlineMessage={t('common.saveOffline')}>
       {contactId ? (
         <StoredContactForm contactId={contactId} />
       ) : (

@@ -52,7 +52,9 @@ export function EditProfileScreen({
           await api.callEndpoint(endpoints.updateCurrentUser, {body}),
         ),
       );
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     } catch (error) {
       setFormError(form, error);
     }
@@ -62,7 +64,7 @@ export function EditProfileScreen({
     emailSchema.safeParse(form.watch('email')).data !== user.email;
 
   return (
-    <Screen title={t('profile.edit')}>
+    <Screen title={t('profile.edit')} offlineMessage={t('common.saveOffline')}>
       <FormProvider {...form}>
         <ScrollContent>
           <ProfileFields />

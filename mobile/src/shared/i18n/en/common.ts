@@ -16,6 +16,7 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   offline: 'You’re offline. Showing what’s saved.',
+  saveOffline: 'You’re offline. Saving needs a connection.',
   loadFailed: 'Couldn’t load this',
   refreshFailed: 'Couldn’t get the latest.',
   discardTitle: 'Discard your changes?',
