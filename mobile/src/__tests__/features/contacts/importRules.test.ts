@@ -1,7 +1,7 @@
 import {
   indexEntries,
   searchEntries,
-} from '@features/contacts/utils/addressBookSearch';
+} from '@features/contacts/utils/localSearch';
 import {planImport} from '@features/contacts/utils/importPlan';
 
 function buildEntries(...entries) {

@@ -9,7 +9,7 @@ import {StyleSheet, View} from 'react-native';
 
 const ICON_BY_ACTION = {
   view: 'eye-outline',
-  like: 'thumb-up-outline',
+  like: 'heart-outline',
   dislike: 'thumb-down-outline',
   reaction: 'undo',
   share: 'share-outline',

@@ -3,7 +3,7 @@ import {Glyph, ListRow} from '@shared/components';
 import {palette} from '@shared/constants/theme.config';
 import {memo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import type {IndexedEntry} from '../utils/addressBookSearch';
+import type {IndexedEntry} from '../utils/localSearch';
 import {describeEntry} from '../utils/describeEntry';
 import {SkipReasonTag} from './SkipReasonTag';
 

@@ -1,7 +1,7 @@
 import {useCollaboration} from '@features/collaborations';
 import {formatPhone, type Contact} from '@porchnote/contracts';
 import {useNavigation} from '@react-navigation/native';
-import {Avatar, Button, Card, ThemedText} from '@shared/components';
+import {Avatar, Banner, Button, Card, ThemedText} from '@shared/components';
 import {space} from '@shared/constants/theme.config';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,8 +17,8 @@ export function ContactCard({contact}: ContactCardProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   // Unlike the contact, the collaboration list is updated as soon as the client joins.
-  const collaboration =
-    useCollaboration(contact.collaboration?.id) ?? contact.collaboration;
+  const listedCollaboration = useCollaboration(contact.collaboration?.id);
+  const collaboration = listedCollaboration ?? contact.collaboration;
   const addresses = [phone && formatPhone(phone), email].filter(Boolean);
 
   return (
@@ -41,6 +41,9 @@ export function ContactCard({contact}: ContactCardProps): ReactNode {
         </View>
       </View>
       <ContactTags tags={tags} memberState={collaboration?.memberState} />
+      {listedCollaboration?.otherMember.isAccountDeleted && (
+        <Banner message={t('contacts.accountDeleted')} />
+      )}
       {collaboration && (
         <Button
           icon="forum-outline"

@@ -6,7 +6,7 @@ import {
   indexEntries,
   searchEntries,
   type IndexedEntry,
-} from '../utils/addressBookSearch';
+} from '../utils/localSearch';
 
 interface AddressBookSearch {
   query: UseQueryResult<IndexedEntry[]>;

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import {useCallback, useMemo, useState} from 'react';
 import {invalidateContactLists} from '../services/contactCache';
-import type {IndexedEntry} from '../utils/addressBookSearch';
+import type {IndexedEntry} from '../utils/localSearch';
 import {planImport, type ImportPlan} from '../utils/importPlan';
 
 export interface ImportReport extends ImportResult {

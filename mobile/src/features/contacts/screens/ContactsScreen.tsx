@@ -25,7 +25,10 @@ export function ContactsScreen(): ReactNode {
   const tags = useContactTags();
   // An edit can remove the chosen tag from its last contact.
   const selectedTag = tags.find(tag => tag === chosenTag);
-  const {query, contacts, isFiltered} = useContactList(searchText, selectedTag);
+  const {query, contacts, isFiltered, isSearchPartial} = useContactList(
+    searchText,
+    selectedTag,
+  );
 
   function openImport(): void {
     navigation.navigate('ContactImport');
@@ -40,7 +43,11 @@ export function ContactsScreen(): ReactNode {
     ? {
         icon: 'account-search-outline',
         title: t('contacts.noMatchTitle'),
-        message: t('contacts.noMatchMessage'),
+        message: t(
+          isSearchPartial
+            ? 'contacts.noCachedMatchMessage'
+            : 'contacts.noMatchMessage',
+        ),
         action: {label: t('contacts.showAll'), onPress: clearFilters},
       }
     : {

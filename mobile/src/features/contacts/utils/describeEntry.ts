@@ -1,6 +1,6 @@
 import {normalizeLine} from '@porchnote/contracts';
 import {i18n} from '@shared/i18n';
-import type {IndexedEntry} from './addressBookSearch';
+import type {IndexedEntry} from './localSearch';
 
 /** An entry without a name is titled by its first address. */
 export function describeEntry({name, phones, emails}: IndexedEntry): {

@@ -6,7 +6,7 @@ import {
   type ImportSkipReason,
 } from '@porchnote/contracts';
 import type {z} from 'zod';
-import type {IndexedEntry} from './addressBookSearch';
+import type {IndexedEntry} from './localSearch';
 
 interface ImportFields {
   name: string;

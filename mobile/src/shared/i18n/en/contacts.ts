@@ -8,10 +8,14 @@ export const contacts = {
   emptyMessage: 'Bring your clients in from this phone, or add one by hand.',
   noMatchTitle: 'No matches',
   noMatchMessage: 'Try another name, email or phone number.',
+  noCachedMatchMessage:
+    'Only some of your contacts are saved on this phone. Connect to search them all.',
   showAll: 'Show all contacts',
 
   detailTitle: 'Contact',
   invite: 'Invite',
+  accountDeleted:
+    'They deleted their account. To invite them again, first delete this collaboration in Boards.',
   recordVoiceNote: 'Record voice note',
   voiceNotes: 'Voice notes',
   preferences: 'Preferences',
@@ -20,7 +24,6 @@ export const contacts = {
 
   newTitle: 'New contact',
   editTitle: 'Edit contact',
-  saveOffline: 'You’re offline. Saving needs a connection.',
   name: 'Name',
   phone: 'Phone',
   email: 'Email',
