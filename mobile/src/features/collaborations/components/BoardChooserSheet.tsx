@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {useCollaborations} from '../hooks/useCollaborations';
+import {hasRecipient} from '../utils/hasRecipient';
 
 interface BoardChooserSheetProps {
   onChoose: (collaboration: Collaboration) => void;
@@ -23,7 +24,7 @@ export function BoardChooserSheet({
       onClose={onClose}>
       {/* Unlike FlashList, FlatList takes the height of its rows. */}
       <FlatList
-        data={collaborations}
+        data={collaborations.filter(hasRecipient)}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         onEndReached={() =>

@@ -3,6 +3,7 @@ import type {Collaboration} from '@porchnote/contracts';
 import {useToast} from '@shared/components';
 import {useState, type ReactNode} from 'react';
 import {BoardChooserSheet} from '../components/BoardChooserSheet';
+import {hasRecipient} from '../utils/hasRecipient';
 import {useCollaborations} from './useCollaborations';
 
 type ChoiceListener = (collaboration: Collaboration | null) => void;
@@ -22,7 +23,7 @@ export function useBoardChooser(): BoardChooser {
 
   async function chooseBoard(onChosen: ChoiceListener): Promise<void> {
     const {data, error} = query.data ? query : await query.refetch();
-    const collaborations = flattenCollaborations(data);
+    const collaborations = flattenCollaborations(data).filter(hasRecipient);
     if (!data) {
       showError(error);
     } else if (collaborations.length > 1) {
