@@ -4,6 +4,9 @@ import {contactParamsSchema} from './contacts';
 import type {Endpoint} from './endpoint';
 import {tokenSchema} from './fields';
 
+/** Counted from `invitedAt`, which each send renews. */
+export const INVITE_VALIDITY_DAYS = 14;
+
 const inviteParamsSchema = z.object({inviteToken: tokenSchema});
 
 export const inviteEndpoints = {

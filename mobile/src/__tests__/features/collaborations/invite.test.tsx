@@ -5,16 +5,21 @@ import {
   buildErrorResponse,
   buildServerConfig,
   pressControl,
+  TIMESTAMP,
 } from '../../support';
 import {openContact} from '../contacts/helpers';
 
 const INVITE_URL = 'https://porchnote.example/invite/token';
 
-function buildInvite(inviteDeliveryState) {
+function buildInvite(
+  inviteDeliveryState,
+  invitedAt = new Date().toISOString(),
+) {
   return buildCollaboration({
     memberState: 'invited',
     inviteUrl: INVITE_URL,
     inviteDeliveryState,
+    invitedAt,
   });
 }
 
@@ -111,4 +116,45 @@ test('the daily cap is explained', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /daily invite limit/,
   );
+});
+
+test('an expired link is not offered for sharing', async () => {
+  const invite = buildInvite('failed', TIMESTAMP);
+  await openContact(
+    buildContact({collaboration: {id: invite.id, memberState: 'invited'}}),
+    {getCollaboration: invite},
+  );
+
+  await pressControl('Resend invite');
+
+  await screen.findByText(/link has expired/);
+  expect(screen.queryByRole('button', {name: 'Share link'})).toBeNull();
+});
+
+describe('a send to a phone number that another device removed', () => {
+  beforeEach(async () => {
+    const {server} = await openInvite(
+      {phone: '+12065550142'},
+      {
+        inviteContact: buildErrorResponse('invalid_request', {
+          channel: 'no_phone',
+        }),
+      },
+    );
+    await screen.findByRole('radio', {name: /SMS/});
+    await pressControl('Send invite');
+    server.responses.getContact = buildContact();
+  });
+
+  test('names the cause', async () => {
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /no longer has a phone number/,
+    );
+  });
+
+  test('selects the remaining channel', async () => {
+    await waitFor(() =>
+      expect(screen.getByRole('radio', {name: 'Email'})).toBeChecked(),
+    );
+  });
 });

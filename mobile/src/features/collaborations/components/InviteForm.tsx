@@ -2,12 +2,12 @@ import {useServerConfig} from '@core/api';
 import type {Contact, InviteChannel} from '@porchnote/contracts';
 import {Banner, Button, ScreenFooter, ScrollContent} from '@shared/components';
 import {hasErrorCode} from '@shared/utils/CodedError';
-import {describeError} from '@shared/utils/describeError';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCollaboration} from '../hooks/useCollaborations';
 import {useInviteSender} from '../hooks/useInviteSender';
 import {getSelectedOption, listChannelOptions} from '../utils/inviteChannels';
+import {describeInviteError, isInviteExpired} from '../utils/inviteStatus';
 import {ChannelPicker} from './ChannelPicker';
 import {InvitePreview} from './InvitePreview';
 
@@ -30,8 +30,9 @@ export function InviteForm({contact, onSent}: InviteFormProps): ReactNode {
   const hasFailed =
     isAvailable && collaboration?.inviteDeliveryState === 'failed';
   const isCapped = hasErrorCode(invite.error, 'invite_limit_reached');
+  const isExpired = collaboration && isInviteExpired(collaboration);
   const errorMessage = invite.error
-    ? describeError(invite.error)
+    ? describeInviteError(invite.error)
     : hasFailed && !invite.isPending && t('collaborations.deliveryFailed');
   const sendLabel = t(
     collaboration ? 'collaborations.resendInvite' : 'collaborations.sendInvite',
@@ -46,6 +47,9 @@ export function InviteForm({contact, onSent}: InviteFormProps): ReactNode {
   return (
     <>
       <ScrollContent>
+        {isExpired && (
+          <Banner tone="warning" message={t('collaborations.linkExpired')} />
+        )}
         <ChannelPicker
           options={options}
           selectedChannel={channel}
@@ -67,7 +71,7 @@ export function InviteForm({contact, onSent}: InviteFormProps): ReactNode {
           isBusy={invite.isPending}
           onPress={sendInvite}
         />
-        {collaboration && (hasFailed || isCapped) && (
+        {collaboration && !isExpired && (hasFailed || isCapped) && (
           <Button
             variant="secondary"
             label={t('collaborations.shareLink')}

@@ -1,3 +1,4 @@
+import {invalidateEndpoint} from '@core/api';
 import {useSync} from '@core/sync';
 import {
   endpoints,
@@ -34,6 +35,10 @@ export function useInviteSender(contactId: string): InviteSender {
         params: {contactId},
         body: {channel},
       }),
+    // Another device may have removed the channel's address.
+    onError() {
+      invalidateEndpoint(sync.queryClient, endpoints.getContact);
+    },
     async onSuccess(collaboration) {
       const {inviteDeliveryState, otherMember} = collaboration;
       await refreshMemberships(sync);

@@ -57,6 +57,7 @@ export const collaborations = {
   sending: 'Sending…',
   deliveryFailed:
     'The invite wasn’t delivered. Send it again, or share the link from your phone.',
+  linkExpired: 'Their invite link has expired. Sending it again renews it.',
   channelUnavailable: {
     sms: 'Your Porchnote server can’t send texts. You can share the invite link from your phone instead.',
     email:

@@ -45,6 +45,8 @@ export const fieldErrors = {
   invalid_phone:
     'Enter the number with its area code. Outside the US, start with + and the country code.',
   email_or_phone_required: 'Enter a phone number or an email.',
+  no_phone: 'This contact no longer has a phone number.',
+  no_email: 'This contact no longer has an email.',
   password_too_short: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
   wrong_password: 'That isn’t your current password.',
   email_taken: 'There’s already an account with this email.',
