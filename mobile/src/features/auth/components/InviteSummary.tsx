@@ -42,7 +42,7 @@ export function InviteSummary({
     );
   }
   return data ? (
-    <Card title={t('auth.invitedBy', data)}>
+    <Card title={t('collaborations.invitedBy', data)}>
       <ThemedText variant="detail" color="textMuted">
         {t('collaborations.activityNotice', data)}
       </ThemedText>

@@ -1,4 +1,4 @@
-import {useApi, useServerConfig} from '@core/api';
+import {useApi, useEndpointQuery} from '@core/api';
 import {useDevice} from '@core/device';
 import {signIn} from '@core/session';
 import {endpoints, type ServerConfig} from '@porchnote/contracts';
@@ -10,6 +10,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
+const CONFIG_RETRY_INTERVAL_MS = 2000;
+
 /** Signs a known identity in, and takes a new one to the pre-filled sign-up form. Hidden if the server has no provider. */
 export function SingleSignOnButton(): ReactNode {
   const {t} = useTranslation();
@@ -17,7 +19,12 @@ export function SingleSignOnButton(): ReactNode {
   const {singleSignOn} = useDevice();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const configuredProvider = useServerConfig()?.singleSignOn;
+  const configuredProvider = useEndpointQuery(
+    endpoints.getServerConfig,
+    {},
+    // A signed-out app has no socket whose reconnect would refetch this.
+    {refetchInterval: ({state}) => !state.data && CONFIG_RETRY_INTERVAL_MS},
+  ).data?.singleSignOn;
 
   async function authenticateUser(
     provider: NonNullable<ServerConfig['singleSignOn']>,

@@ -49,6 +49,9 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactNode {
       <ScrollContent>
         <Wordmark />
         {expiredUser && <Banner message={t('auth.sessionExpired')} />}
+        {inviteToken !== undefined && (
+          <Banner message={t('auth.signInToJoin')} />
+        )}
         <FormField
           control={form.control}
           name="email"

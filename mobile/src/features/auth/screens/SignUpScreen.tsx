@@ -22,7 +22,16 @@ export function SignUpScreen({
 }: ScreenProps<'SignUp'>): ReactNode {
   const {t} = useTranslation();
   const {inviteToken, clearInvite} = usePendingInvite();
-  const {form, submitForm} = useSignUpForm(sso);
+  const {form, submitForm, isIdTokenRefused} = useSignUpForm(sso);
+  // An invite link skips the Sign-in screen, so its user may already have an account.
+  const isSignInOfferedFirst = inviteToken !== undefined && !sso;
+  const signInButton = (
+    <Button
+      variant="link"
+      label={t('auth.signInPrompt')}
+      onPress={() => navigation.popTo('SignIn')}
+    />
+  );
 
   return (
     <Screen title={t(sso ? 'auth.confirmTitle' : 'auth.signUp')}>
@@ -41,6 +50,7 @@ export function SignUpScreen({
             />
           )}
           {!sso && <SingleSignOnButton />}
+          {isSignInOfferedFirst && signInButton}
           <ProfileFields />
           {!sso && (
             <PasswordField
@@ -53,16 +63,16 @@ export function SignUpScreen({
           )}
           {inviteToken === undefined && <RoleFields />}
           <FormError control={form.control} />
-          <Button
-            label={t('auth.signUp')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-          <Button
-            variant="link"
-            label={t('auth.signInPrompt')}
-            onPress={() => navigation.popTo('SignIn')}
-          />
+          {isIdTokenRefused ? (
+            <SingleSignOnButton />
+          ) : (
+            <Button
+              label={t('auth.signUp')}
+              isBusy={form.formState.isSubmitting}
+              onPress={submitForm}
+            />
+          )}
+          {!isSignInOfferedFirst && signInButton}
         </ScrollContent>
       </FormProvider>
     </Screen>

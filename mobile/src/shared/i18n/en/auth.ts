@@ -9,6 +9,7 @@ export const auth = {
   singleSignOn: 'Continue with single sign-on',
   sessionExpired:
     'Please sign in again. Your drafts and unsent messages are safe.',
+  signInToJoin: 'Sign in to continue with your invite.',
   confirmTitle: 'Confirm your details',
   name: 'Full name',
   email: 'Email',
@@ -20,7 +21,6 @@ export const auth = {
   roleRequired: 'Choose whether you’re an agent or a client.',
   inviteLinkHint:
     'Paste it if your agent sent you one. You can also do this later.',
-  invitedBy: '{{agentName}} invited you',
   skipInvite: 'Continue without the invite',
   forgotPassword: 'Forgot your password?',
   resetTitle: 'Reset password',
