@@ -171,6 +171,17 @@ describe("deleting a client's account", () => {
     expect(await selectRows(table.userId, client.id)).toEqual([]);
   });
 
+  test("deletes the agent's notification of their join", async () => {
+    const invite = await createInvite(server);
+    await client.callEndpoint(endpoints.joinInvite, {
+      params: {inviteToken: invite.inviteToken},
+    });
+
+    await deleteAccount(client);
+
+    expect(await listNotifications(invite.agent)).toEqual([]);
+  });
+
   test("keeps the agent's contact", async () => {
     await deleteAccount(client);
 

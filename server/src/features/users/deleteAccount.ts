@@ -70,15 +70,14 @@ async function eraseNameFromNotifications(
         eq(collaborations.clientUserId, userId),
       ),
     );
+  const isOfOwnBoard = inArray(notifications.collaborationId, boardIds);
+  await transaction
+    .delete(notifications)
+    .where(and(isOfOwnBoard, eq(notifications.type, 'invite_joined')));
   await transaction
     .update(notifications)
     .set({title: ERASED_PROFILE.name})
-    .where(
-      and(
-        inArray(notifications.collaborationId, boardIds),
-        inArray(notifications.type, ['board_update', 'invite_joined']),
-      ),
-    );
+    .where(and(isOfOwnBoard, eq(notifications.type, 'board_update')));
 }
 
 /** A board that nobody joined is the agent's private data. */
