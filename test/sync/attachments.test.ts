@@ -152,3 +152,30 @@ test('a downloaded file opens offline after a restart', async () => {
     'Inspection report',
   );
 });
+
+test('a file whose queue entry cannot be written leaves nothing behind', async () => {
+  const {board, phone} = await openClientBoard(server);
+  phone.device.storage.maxTotalBytes = 0;
+
+  await expect(phone.sendFile(board)).rejects.toMatchObject({
+    code: 'storage_error',
+  });
+
+  expect(phone.device.files.storedFiles.size).toBe(0);
+});
+
+test('a sent file keeps no local copy that a full disk has truncated', async () => {
+  const {board, phone} = await openClientBoard(server);
+  const {files} = phone.device;
+  phone.setOnline(false);
+  await phone.sendFile(board);
+  files.importFile = async (_sourceUri, relativePath) => {
+    files.storedFiles.set(relativePath, new Blob(['con']));
+    throw new Error('ENOSPC');
+  };
+
+  phone.setOnline(true);
+  await phone.waitForEmptyQueue();
+
+  expect(files.storedFiles.size).toBe(0);
+});

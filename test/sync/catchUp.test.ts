@@ -1,6 +1,8 @@
 import {loadOlderItems, selectBoard, selectBoardErrorCode} from '@core/sync';
 import {MAX_CATCH_UP_REVISIONS} from '@porchnote/contracts';
-import {expect, test} from 'vitest';
+import {BOARD_POLL_INTERVAL_MS} from '@shared/constants/sync.config';
+import {expect, onTestFinished, test, vi} from 'vitest';
+import {collaborations} from '../../server/src/database/schema';
 import {getBoardRoom} from '../../server/src/plugins/sockets';
 import {
   deleteBoard,
@@ -8,7 +10,7 @@ import {
   editItem,
   postMessages,
 } from '../support/boardActions';
-import {createBoard} from '../support/fixtures';
+import {createBoard, updateRow} from '../support/fixtures';
 import {startTestServer} from '../support/testServer';
 import {dropRequest, holdResponse} from './support/faultProxy';
 import {startPhone, waitUntil} from './support/phone';
@@ -62,6 +64,24 @@ test('an event beyond the next revision fetches the missed item', async () => {
   await expect
     .poll(() => phone.getTexts(board))
     .toEqual(['Missed', 'Received']);
+});
+
+test('the poll of an open board fetches an item whose events were lost', async () => {
+  const board = await createBoard(server);
+  const phone = await startPhone(server, board.client);
+  const timers = vi.spyOn(globalThis, 'setTimeout');
+  onTestFinished(() => timers.mockRestore());
+  await phone.openBoard(board);
+  const roomSocket = await waitForUpgradedRoomSocket(board);
+  const [endPollInterval] = await waitUntil(() =>
+    timers.mock.calls.find(([, delayMs]) => delayMs === BOARD_POLL_INTERVAL_MS),
+  );
+  [...roomSocket.rooms].forEach(room => roomSocket.leave(room));
+  await postMessages(board.agent, board, ['Missed']);
+
+  endPollInterval();
+
+  await expect.poll(() => phone.getTexts(board)).toEqual(['Missed']);
 });
 
 test('a return to the foreground replaces a socket that died without a close event', async () => {
@@ -178,6 +198,21 @@ test('an open board is removed when its collaboration is deleted', async () => {
     .poll(() => phone.select(selectBoardErrorCode, board.id))
     .toBe('not_found');
   expect(phone.getTimeline(board)).toEqual([]);
+});
+
+test('a deleted board returns with its history once it is restored', async () => {
+  const {board, phone} = await openClientBoard(server, ['Hello']);
+  await deleteBoard(board);
+  await waitUntil(() => phone.select(selectBoardErrorCode, board.id));
+  phone.closeBoard(board);
+  await updateRow(server, collaborations, board.id, {deletedAt: null});
+
+  await phone.openBoard(board);
+
+  expect([
+    phone.getTexts(board),
+    phone.select(selectBoardErrorCode, board.id),
+  ]).toEqual([['Hello'], undefined]);
 });
 
 test('closing a board leaves its room', async () => {

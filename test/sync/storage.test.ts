@@ -1,3 +1,4 @@
+import {catchUpBoard} from '@core/sync';
 import {expect, test} from 'vitest';
 import {postMessages} from '../support/boardActions';
 import {createBoard} from '../support/fixtures';
@@ -39,12 +40,9 @@ test('the offline queue survives 10 MB of history on a 6 MB disk', async () => {
 
 test('caches are evicted to make room for a queue entry', async () => {
   const {board, phone} = await openClientBoard(server, [LONGEST_TEXT]);
-  const {storage} = phone.device;
-  await waitUntil(() =>
-    [...storage.values.values()].some(value => value.includes(LONGEST_TEXT)),
-  );
+  await waitUntil(() => phone.isOnDisk(LONGEST_TEXT));
   phone.setOnline(false);
-  storage.maxTotalBytes = 10_000;
+  phone.device.storage.maxTotalBytes = 10_000;
 
   await phone.sendTexts(board, 'Queued');
   await phone.restartApp();
@@ -76,4 +74,27 @@ test('a board too large for one stored value caches its newest items', async () 
   await phone.openBoard(board);
 
   expect(phone.getTexts(board).at(-1)).toBe('Newest');
+});
+
+test('a board catches up while the disk fails', async () => {
+  const {board, phone} = await openClientBoard(server);
+  phone.device.storage.isFailing = true;
+  await postMessages(board.agent, board, ['Hello']);
+
+  await catchUpBoard(phone.sync, board.id);
+
+  expect(phone.getTexts(board)).toEqual(['Hello']);
+});
+
+test('the app starts on a disk that refuses removals', async () => {
+  const {board, phone} = await openClientBoard(server, ['Hello']);
+  phone.setOnline(false);
+  phone.killApp();
+  phone.device.storage.removeMany = () =>
+    Promise.reject(new Error('SQLITE_FULL'));
+
+  await phone.launchApp();
+  await phone.openBoard(board);
+
+  expect(phone.getTexts(board)).toEqual(['Hello']);
 });

@@ -177,6 +177,12 @@ export class Phone {
     return this.select(selectDraft, id).text;
   }
 
+  isOnDisk(text) {
+    return [...this.device.storage.values.values()].some(value =>
+      value.includes(text),
+    );
+  }
+
   getUnreadCount() {
     const pages = this.runtime.queryClient.getQueryData(
       getQueryKey(endpoints.listCollaborations, COLLABORATION_LIST_REQUEST),

@@ -21,6 +21,7 @@ import {watchServerData} from './refreshSaga';
 import {retryTask} from './retryTask';
 import {subscribeToServerEvents} from './serverEvents';
 import {markHydrated} from './storage/hydrationSlice';
+import {deleteExpiredMediaFiles} from './storage/mediaFiles';
 import {persistQueries, restoreQueries} from './storage/queryPersistence';
 import {deleteUserData} from './storage/userStorage';
 import {
@@ -39,14 +40,11 @@ async function restoreUserData(
     // The server may have been restored from a backup since these caches were written.
     await sync.storage.evictCaches();
   }
+  await restoreQueue(sync);
   await Promise.all(
-    [
-      restoreQueue,
-      restoreDrafts,
-      restoreReactions,
-      restoreReadCursors,
-      restoreQueries,
-    ].map(restore => restore(sync)),
+    [restoreDrafts, restoreReactions, restoreReadCursors, restoreQueries].map(
+      restore => restore(sync),
+    ),
   );
 }
 
@@ -63,6 +61,7 @@ function* synchronizeUserData(
   ]) {
     yield fork(saga, sync);
   }
+  yield fork(retryTask, sync, deleteExpiredMediaFiles);
   yield put(markHydrated());
 }
 

@@ -13,5 +13,6 @@ export const MAX_ENTRY_ERROR_COUNT = 5;
 export const MAX_CACHED_ITEM_COUNT = 200;
 export const MAX_CACHED_PAGE_COUNT = 4;
 export const MAX_CACHED_QUERY_COUNT = 500;
+export const MEDIA_RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
 /** In UTF-16 code units. As UTF-8 it stays below the 2 MB that Android can read back. */
 export const MAX_CACHED_VALUE_LENGTH = 600_000;

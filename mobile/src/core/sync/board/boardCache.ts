@@ -2,14 +2,24 @@ import {
   MAX_CACHED_ITEM_COUNT,
   MAX_CACHED_VALUE_LENGTH,
 } from '@shared/constants/sync.config';
+import {deleteMediaFiles} from '../storage/mediaFiles';
 import type {SyncContext} from '../syncContext';
-import {replaceBoard, selectBoard, type LoadedBoard} from './boardsSlice';
+import {
+  removeBoard,
+  replaceBoard,
+  selectBoard,
+  type LoadedBoard,
+} from './boardsSlice';
 
+const BOARD_KEY_PREFIX = 'board/';
 // The other half is left for the items' other fields and for JSON escapes.
 const MAX_CACHED_TEXT_LENGTH = MAX_CACHED_VALUE_LENGTH / 2;
 
+// The store replaces a board's object on each change, so an object that was saved once needs no second write.
+const savedBoards = new WeakSet<LoadedBoard>();
+
 function getCacheKey(collaborationId: string): string {
-  return `board/${collaborationId}`;
+  return BOARD_KEY_PREFIX + collaborationId;
 }
 
 function limitToCacheSize(board: LoadedBoard): LoadedBoard {
@@ -46,10 +56,39 @@ export function saveBoard(
   collaborationId: string,
 ): Promise<void> {
   const cacheKey = getCacheKey(collaborationId);
-  return sync.runCoalesced(cacheKey, () => {
+  return sync.runCoalesced(cacheKey, async () => {
     const board = selectBoard(sync.getState(), collaborationId);
-    return board
-      ? sync.storage.writeCache(cacheKey, limitToCacheSize(board))
-      : sync.storage.removeCaches([cacheKey]);
+    if (board && !savedBoards.has(board)) {
+      await sync.storage.writeCache(cacheKey, limitToCacheSize(board));
+      savedBoards.add(board);
+    }
   });
+}
+
+export async function listCachedBoardIds(sync: SyncContext): Promise<string[]> {
+  return (await sync.storage.listCacheKeys())
+    .filter(key => key.startsWith(BOARD_KEY_PREFIX))
+    .map(key => key.slice(BOARD_KEY_PREFIX.length));
+}
+
+/** Removes from the disk a board's items and each query whose request names the board. */
+export async function evictBoardCaches(
+  {storage}: SyncContext,
+  collaborationId: string,
+): Promise<void> {
+  const keys = await storage.listCacheKeys();
+  await storage.removeCaches(keys.filter(key => key.includes(collaborationId)));
+}
+
+/** Removes a deleted board from the phone. Its draft and queue entries stay, since they exist nowhere else. */
+export async function eraseBoard(
+  sync: SyncContext,
+  collaborationId: string,
+): Promise<void> {
+  const board = selectBoard(sync.getState(), collaborationId);
+  if (board) {
+    sync.dispatch(removeBoard(collaborationId));
+    await evictBoardCaches(sync, collaborationId);
+    await deleteMediaFiles(sync, board.items);
+  }
 }

@@ -7,18 +7,17 @@ import {
 import {BOARD_PAGE_SIZE} from '@shared/constants/sync.config';
 import {CodedError, ignoreErrorCode} from '@shared/utils/CodedError';
 import type {SyncContext} from '../syncContext';
-import {restoreBoard, saveBoard} from './boardCache';
+import {eraseBoard, restoreBoard, saveBoard} from './boardCache';
 import {
   applyChanges,
   clearBoardError,
   getFirstSequenceNumber,
   prependItems,
-  removeBoard,
   replaceBoard,
   selectBoard,
   setBoardError,
 } from './boardsSlice';
-import {refreshDependentData} from './dependentData';
+import {deleteObsoleteMedia, refreshDependentData} from './dependentData';
 
 /** Below every real revision, and more than one step below any item's. */
 const UNLOADED_REVISION = -1;
@@ -41,6 +40,7 @@ async function commitChanges(
 ): Promise<void> {
   // Otherwise socket events have already brought every one of these changes.
   if (changes.boardRevision > getRevision(sync, collaborationId)) {
+    deleteObsoleteMedia(sync, collaborationId, changes.items);
     sync.dispatch(applyChanges({collaborationId, ...changes}));
     refreshDependentData(sync, collaborationId, changes.items);
     await saveBoard(sync, collaborationId);
@@ -60,6 +60,7 @@ async function replaceWithNewestPage(
   const isOvertakenByEvents =
     revision > initialRevision && revision > page.boardRevision;
   if (!isOvertakenByEvents) {
+    deleteObsoleteMedia(sync, collaborationId, page.items);
     sync.dispatch(replaceBoard({collaborationId, ...page}));
     refreshDependentData(sync, collaborationId, page.items);
     await saveBoard(sync, collaborationId);
@@ -92,8 +93,7 @@ async function recordCatchUpError(
   if (errorCode !== 'not_found') {
     throw error;
   }
-  sync.dispatch(removeBoard(collaborationId));
-  await saveBoard(sync, collaborationId);
+  await eraseBoard(sync, collaborationId);
 }
 
 /** Brings a board to the server's revision, or removes it if it was deleted. */

@@ -7,7 +7,11 @@ import {
 } from '@porchnote/contracts';
 import {CodedError} from '@shared/utils/CodedError';
 import {v4 as generateUuid} from 'uuid';
-import {getMediaPath, sanitizeFileName} from '../storage/mediaFiles';
+import {
+  getMediaPath,
+  sanitizeFileName,
+  saveMediaRecord,
+} from '../storage/mediaFiles';
 import {getUserPath, throwStorageError} from '../storage/userStorage';
 import type {SyncContext} from '../syncContext';
 import type {Attachment} from './queueEntry';
@@ -20,6 +24,20 @@ function createSizeError(byteCount: number): CodedError {
   );
 }
 
+/** A copy that fills the disk leaves a truncated file, which would later pass for a complete one. */
+async function copyFile(
+  {device: {files}}: SyncContext,
+  uri: string,
+  relativePath: string,
+): Promise<{byteCount: number}> {
+  try {
+    return await files.importFile(uri, relativePath);
+  } catch (error) {
+    await files.deletePath(relativePath);
+    return throwStorageError(error as Error);
+  }
+}
+
 /** Copies a temporary file into app storage, where it survives a restart. */
 export async function importAttachment(
   sync: SyncContext,
@@ -29,12 +47,9 @@ export async function importAttachment(
   if (file.byteCount !== null && file.byteCount > MAX_UPLOAD_BYTES) {
     throw createSizeError(file.byteCount);
   }
-  const {files} = sync.device;
   const relativePath = `${getUserPath(sync.userId)}/queue/${generateUuid()}/${sanitizeFileName(file.fileName)}`;
   // A picker may not know the size, which the copy then reveals.
-  const {byteCount} = await files
-    .importFile(uri, relativePath)
-    .catch(throwStorageError);
+  const {byteCount} = await copyFile(sync, uri, relativePath);
   const attachment = {...file, kind, relativePath, byteCount, mediaKey: null};
   if (byteCount > MAX_UPLOAD_BYTES) {
     await deleteAttachment(sync, attachment);
@@ -92,7 +107,6 @@ export async function cacheAttachment(
   attachment: Attachment | null,
 ): Promise<void> {
   if (attachment?.mediaKey) {
-    const {files} = sync.device;
     const {mediaKey, fileName, kind, relativePath} = attachment;
     // The server's copy of a photo is the one without GPS data, so the local one serves only as its thumbnail.
     const mediaPath = getMediaPath(sync.userId, {
@@ -100,8 +114,7 @@ export async function cacheAttachment(
       fileName,
       variant: kind === 'photo' ? 'thumbnail' : 'original',
     });
-    await files
-      .importFile(files.getUri(relativePath), mediaPath)
-      .catch(sync.reportError);
+    await saveMediaRecord(sync, mediaKey);
+    await copyFile(sync, sync.device.files.getUri(relativePath), mediaPath);
   }
 }

@@ -82,7 +82,7 @@ export async function deliverEntry(
   sync: SyncContext,
   entry: QueueEntry,
 ): Promise<void> {
-  await cacheAttachment(sync, entry.attachment);
+  await cacheAttachment(sync, entry.attachment).catch(sync.reportError);
   switch (entry.type) {
     case 'reaction':
       return deliverReaction(sync, entry);

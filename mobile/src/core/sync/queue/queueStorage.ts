@@ -65,13 +65,13 @@ export async function saveEntry(
   sync.dispatch(upsertEntries([entry]));
 }
 
-/** The caller holds `queueMutex`. */
+/** The caller holds `queueMutex`. If the entry cannot be saved, `attachment` is deleted. */
 export async function appendEntry(
   sync: SyncContext,
   operation: QueueOperation,
   attachment: Attachment | null = null,
 ): Promise<void> {
-  await saveEntry(sync, {
+  const entry: QueueEntry = {
     ...operation,
     ...createTailState(sync),
     formatVersion: QUEUE_FORMAT_VERSION,
@@ -80,7 +80,15 @@ export async function appendEntry(
     createdAt: new Date().toISOString(),
     attachment,
     attemptCount: 0,
-  });
+  };
+  try {
+    await saveEntry(sync, entry);
+  } catch (error) {
+    if (attachment) {
+      await deleteAttachment(sync, attachment);
+    }
+    throw error;
+  }
   sync.dispatch(requestFlush());
 }
 

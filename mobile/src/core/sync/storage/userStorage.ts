@@ -18,6 +18,7 @@ export interface UserStorage {
   removeRecords(keys: string[]): Promise<void>;
   readCache<Value>(key: string): Promise<Value | null>;
   readCaches<Value>(keyPrefix: string): Promise<Value[]>;
+  listCacheKeys(): Promise<string[]>;
   /** If `value` cannot be stored, the key is removed, so that no older value outlives it. */
   writeCache(key: string, value: unknown): Promise<void>;
   removeCaches(keys: string[]): Promise<void>;
@@ -62,7 +63,7 @@ async function writeWithEviction(
     await device.storage.setItem(key, json);
   } catch {
     await removeValues(device, CACHE_PREFIX);
-    await device.storage.setItem(key, json).catch(throwStorageError);
+    await device.storage.setItem(key, json);
   }
 }
 
@@ -80,6 +81,12 @@ export function createUserStorage(
   function removeKeys(prefix: string, keys: string[]): Promise<void> {
     return storageMutex(() =>
       device.storage.removeMany(keys.map(key => prefix + key)),
+    ).catch(throwStorageError);
+  }
+
+  function writeKey(key: string, json: string): Promise<void> {
+    return storageMutex(() => writeWithEviction(device, key, json)).catch(
+      throwStorageError,
     );
   }
 
@@ -87,9 +94,7 @@ export function createUserStorage(
     readRecords: keyPrefix =>
       storageMutex(() => readValues(device, recordPrefix + keyPrefix)),
     writeRecord: (key, value) =>
-      storageMutex(() =>
-        writeWithEviction(device, recordPrefix + key, JSON.stringify(value)),
-      ),
+      writeKey(recordPrefix + key, JSON.stringify(value)),
     removeRecords: keys => removeKeys(recordPrefix, keys),
 
     readCache: key =>
@@ -100,17 +105,24 @@ export function createUserStorage(
       storageMutex(() =>
         readValues<Value>(device, cachePrefix + keyPrefix),
       ).catch(() => []),
+    listCacheKeys: () =>
+      storageMutex(() => listKeys(device, cachePrefix)).then(
+        keys => keys.map(key => key.slice(cachePrefix.length)),
+        () => [],
+      ),
     async writeCache(key, value) {
       const json = JSON.stringify(value);
-      if (json.length > MAX_CACHED_VALUE_LENGTH) {
-        await removeKeys(cachePrefix, [key]);
-        return;
-      }
-      await storageMutex(() =>
-        writeWithEviction(device, cachePrefix + key, json),
-      ).catch(ignoreErrorCode('storage_error'));
+      const write =
+        json.length > MAX_CACHED_VALUE_LENGTH
+          ? removeKeys(cachePrefix, [key])
+          : writeKey(cachePrefix + key, json);
+      await write.catch(ignoreErrorCode('storage_error'));
     },
-    removeCaches: keys => removeKeys(cachePrefix, keys),
+    async removeCaches(keys) {
+      await removeKeys(cachePrefix, keys).catch(
+        ignoreErrorCode('storage_error'),
+      );
+    },
     evictCaches: () => storageMutex(() => removeValues(device, CACHE_PREFIX)),
   };
 }
