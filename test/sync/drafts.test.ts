@@ -1,4 +1,4 @@
-import {sendDraft} from '@core/sync';
+import {selectDraft, sendDraft} from '@core/sync';
 import {MAX_MESSAGE_LENGTH} from '@porchnote/contracts';
 import {expect, test} from 'vitest';
 import {createBoard} from '../support/fixtures';
@@ -8,15 +8,9 @@ import {listStoredTexts, openClientBoard} from './support/scenario';
 
 const server = await startTestServer();
 
-function isOnDisk(phone, text) {
-  return [...phone.device.storage.values.values()].some(value =>
-    value.includes(text),
-  );
-}
-
 async function saveDraft(phone, board, text) {
   phone.typeText(board, text);
-  await waitUntil(() => isOnDisk(phone, text));
+  await waitUntil(() => phone.isOnDisk(text));
 }
 
 test('a double tap during a slow write sends once and keeps what is typed meanwhile', async () => {
@@ -72,6 +66,33 @@ test('a draft survives a kill before its queue entry is written', async () => {
   await interruptedSend;
 
   expect(phone.getDraftText(board)).toBe('About the roof');
+});
+
+test('a sent draft does not return after a kill before its removal is written', async () => {
+  const {board, phone} = await openClientBoard(server);
+  phone.setOnline(false);
+  await saveDraft(phone, board, 'About the roof');
+  phone.device.storage.removeMany = () => new Promise(() => {});
+  await sendDraft(phone.sync, board.id);
+
+  await phone.restartApp();
+
+  expect([phone.getTexts(board), phone.getDraftText(board)]).toEqual([
+    ['About the roof'],
+    '',
+  ]);
+});
+
+test('a draft that repeats a queued text survives a restart', async () => {
+  const {board, phone} = await openClientBoard(server);
+  phone.setOnline(false);
+  await phone.sendTexts(board, 'Hello?');
+  phone.typeText(board, 'Hello?');
+  await waitUntil(() => phone.isOnDisk(phone.select(selectDraft, board.id).id));
+
+  await phone.restartApp();
+
+  expect(phone.getDraftText(board)).toBe('Hello?');
 });
 
 test('the composer keeps its text when the queue entry cannot be written', async () => {

@@ -5,7 +5,7 @@ import {
   retryEntry,
   selectFailedEntries,
 } from '@core/sync';
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, test} from 'vitest';
 import {deleteBoard} from '../support/boardActions';
 import {startTestServer} from '../support/testServer';
 import {
@@ -15,21 +15,10 @@ import {
   dropResponse,
 } from './support/faultProxy';
 import {startPhone, waitUntil} from './support/phone';
-import {listStoredTexts, openClientBoard} from './support/scenario';
+import {listStoredTexts, openClientBoard, shiftClock} from './support/scenario';
 
 const HOUR_MS = 3_600_000;
 const server = await startTestServer();
-
-function shiftClock(offsetMs) {
-  vi.useFakeTimers({
-    toFake: ['Date'],
-    now: Date.now() + offsetMs,
-    shouldAdvanceTime: true,
-  });
-  onTestFinished(() => {
-    vi.useRealTimers();
-  });
-}
 
 function waitForFailedEntry(phone) {
   return waitUntil(() => phone.select(selectFailedEntries)[0]);
@@ -155,6 +144,20 @@ test('an edit of a failed send is posted with its Retry', async () => {
   await phone.waitForEmptyQueue();
 
   expect(await listStoredTexts(board)).toEqual(['Hello']);
+});
+
+test('a delivered edit removes an earlier edit that failed', async () => {
+  const {board, phone} = await openClientBoard(server);
+  phone.setOnline(false);
+  await phone.sendTexts(board, 'At 4');
+  await editItem(phone.sync, phone.getLastItemReference(board), 'At 5');
+  await editItem(phone.sync, phone.getLastItemReference(board), 'At 6');
+  phone.proxy.injectFaults('editBoardItem', answerWithError('invalid_request'));
+
+  phone.setOnline(true);
+  await phone.waitForEmptyQueue();
+
+  expect(phone.getTexts(board)).toEqual(['At 6']);
 });
 
 test('Delete removes a failed send from the queue and the timeline', async () => {

@@ -4,7 +4,7 @@ import {expect, test} from 'vitest';
 import {listItems} from '../support/boardActions';
 import {createListing, createSession} from '../support/fixtures';
 import {startTestServer} from '../support/testServer';
-import {dropResponse} from './support/faultProxy';
+import {answerWithError, dropResponse} from './support/faultProxy';
 import {startPhone} from './support/phone';
 import {openClientBoard} from './support/scenario';
 
@@ -36,6 +36,19 @@ test('a like that is cleared offline leaves no reaction although a request is re
   expect(await listItems(board.agent, board, {kind: 'feedback'})).toMatchObject(
     {items: []},
   );
+});
+
+test('a delivered reaction removes an earlier one that failed', async () => {
+  const {board, phone} = await openClientBoard(server);
+  phone.proxy.injectFaults('setReaction', async () => {
+    await setReactionValue(phone, board, 'dislike');
+    return answerWithError('invalid_request')();
+  });
+
+  await setReactionValue(phone, board, 'like');
+  await phone.waitForEmptyQueue();
+
+  expect(phone.select(selectReaction, listingId)).toBe('dislike');
 });
 
 test('a queued reaction shows after an offline restart', async () => {

@@ -33,7 +33,7 @@ function mayBeOnServer({attemptCount, attachment}: ItemEntry): boolean {
 export async function sendItem(
   sync: SyncContext,
   collaborationId: string,
-  content: ItemContent,
+  {draftId, ...content}: ItemContent & {draftId?: string},
   file?: PickedFile,
 ): Promise<void> {
   assertTextLength(content.text ?? '');
@@ -50,6 +50,7 @@ export async function sendItem(
     itemId: generateUuid(),
     authorId: sync.userId,
     content,
+    draftId,
   } as const;
   await sync.queueMutex(() => appendEntry(sync, operation, attachment));
 }

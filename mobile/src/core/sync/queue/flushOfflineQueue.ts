@@ -2,8 +2,8 @@ import type {SyncContext} from '../syncContext';
 import {uploadAttachment} from './attachments';
 import {deliverEntry} from './deliverEntry';
 import {getErrorChanges} from './errorPolicy';
-import type {QueueEntry} from './queueEntry';
-import {selectItemEntries, selectQueueEntries} from './queueSlice';
+import {isItemEntry, type QueueEntry} from './queueEntry';
+import {selectQueueEntries} from './queueSlice';
 import {removeEntries, updateEntry} from './queueStorage';
 
 /** An edit of a failed send waits with that send for the user's decision. */
@@ -21,6 +21,28 @@ function listPendingEntries(sync: SyncContext): QueueEntry[] {
   );
 }
 
+/** True for `deliveredEntry` itself, and for an entry whose Retry would undo it. */
+function isSupersededBy(
+  entry: QueueEntry,
+  deliveredEntry: QueueEntry,
+): boolean {
+  const isNotLater = entry.position <= deliveredEntry.position;
+  switch (deliveredEntry.type) {
+    case 'delete':
+      return isItemEntry(entry) && entry.itemId === deliveredEntry.itemId;
+    case 'edit':
+      return (
+        isNotLater &&
+        entry.type === 'edit' &&
+        entry.itemId === deliveredEntry.itemId
+      );
+    case 'reaction':
+      return isNotLater && entry.partitionKey === deliveredEntry.partitionKey;
+    default:
+      return entry.id === deliveredEntry.id;
+  }
+}
+
 /** Performs an entry's next step: its upload, or else its request. */
 async function advanceEntry(
   sync: SyncContext,
@@ -36,9 +58,9 @@ async function advanceEntry(
   await sync.queueMutex(() =>
     removeEntries(
       sync,
-      entry.type === 'delete'
-        ? selectItemEntries(sync.getState(), entry.itemId)
-        : [entry],
+      selectQueueEntries(sync.getState()).filter(queuedEntry =>
+        isSupersededBy(queuedEntry, entry),
+      ),
     ),
   );
 }

@@ -39,6 +39,7 @@ export type QueueOperation =
       itemId: string;
       authorId: string;
       content: ItemContent;
+      draftId?: string;
     }
   | {type: 'edit'; collaborationId: string; itemId: string; text: string}
   | {type: 'delete'; collaborationId: string; itemId: string}
