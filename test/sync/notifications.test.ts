@@ -43,12 +43,16 @@ test('a push is displayed unless its board is on screen', async () => {
 
 test("a second message replaces its board's notification and alerts again", async () => {
   const {board, phone} = await startWithTwoBoards();
+  // In the active app, a list response that overtakes its push is displayed silently.
+  phone.device.lifecycle.setActive(false);
 
   await postAndWaitForDisplay(phone, board, '1');
   await postAndWaitForDisplay(phone, board, '2');
 
-  expect(phone.tray.displayed).toMatchObject([
-    {message: {body: '2'}, isSilent: false},
+  expect(getDisplayedBodies(phone)).toEqual(['2']);
+  expect(phone.tray.history.filter(({isSilent}) => !isSilent)).toMatchObject([
+    {message: {body: '1'}},
+    {message: {body: '2'}},
   ]);
 });
 

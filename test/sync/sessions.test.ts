@@ -1,4 +1,4 @@
-import {restoreBoard, selectBoard} from '@core/sync';
+import {markBoardRead, restoreBoard, selectBoard} from '@core/sync';
 import {endpoints} from '@porchnote/contracts';
 import {runBackgroundSync} from '@store/backgroundSync';
 import {selectStartupState} from '@store/startupState';
@@ -17,11 +17,7 @@ async function queueTextsAndDraftOffline() {
   phone.setOnline(false);
   await phone.sendTexts(board, '1', '2');
   phone.typeText(board, 'Draft');
-  await waitUntil(() =>
-    [...phone.device.storage.values.values()].some(value =>
-      value.includes('Draft'),
-    ),
-  );
+  await waitUntil(() => phone.isOnDisk('Draft'));
   return {board, phone};
 }
 
@@ -123,6 +119,15 @@ test('a response that arrives after sign-out is dropped', async () => {
   response.release();
 
   await expect(request).rejects.toMatchObject({code: 'unauthenticated'});
+});
+
+test('markBoardRead does not throw after the session has ended', async () => {
+  const {board, phone} = await openClientBoard(server, ['Hello']);
+  const {sync} = phone;
+
+  phone.signOut();
+
+  expect(() => markBoardRead(sync, board.id, 1)).not.toThrow();
 });
 
 test('the queue and the draft survive an expired session', async () => {

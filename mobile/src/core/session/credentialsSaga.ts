@@ -56,12 +56,20 @@ function* waitForCredentials(device: Device): SagaIterator<Credentials> {
 /** Restores the credentials from the keychain, then writes each change back. */
 export function* persistCredentials(device: Device): SagaIterator {
   const runExclusively = createMutex();
+  let savedSecret: string | undefined;
+
+  async function saveSecret(secret: string): Promise<void> {
+    if (secret !== savedSecret) {
+      await device.keychain.writeSecret(secret);
+      savedSecret = secret;
+    }
+  }
 
   yield takeEvery(
     [signIn, signOut, expireSession, setCurrentUser, confirmRevocation],
     function* saveCredentials(): SagaIterator {
       const secret = JSON.stringify(yield select(selectCredentials));
-      runExclusively(() => device.keychain.writeSecret(secret)).catch(error =>
+      runExclusively(() => saveSecret(secret)).catch(error =>
         device.crashReporter.reportError(error),
       );
     },

@@ -1,9 +1,10 @@
+import {selectIsNetworkConnected} from '@core/device';
 import {setCurrentUser} from '@core/session';
 import {endpoints} from '@porchnote/contracts';
 import type {SagaIterator} from 'redux-saga';
-import {fork, takeLatest} from 'redux-saga/effects';
+import {call, fork, takeLatest, takeLeading} from 'redux-saga/effects';
 import {refreshCollaborations} from './collaborationList';
-import {markOnline} from './connection/connectionSlice';
+import {markOnline, reportConnectFailure} from './connection/connectionSlice';
 import {
   refreshNotifications,
   registerPushToken,
@@ -31,9 +32,23 @@ function refreshOtherQueries({queryClient}: SyncContext): void {
   });
 }
 
+/** HTTP may work where the socket does not. The connection's backoff sets the polling interval. */
+function* pollServerData(sync: SyncContext): SagaIterator {
+  if (selectIsNetworkConnected(sync.getState())) {
+    try {
+      yield call(sendReadCursors, sync);
+      yield call(refreshCollaborations, sync);
+      yield call(refreshNotifications, sync);
+    } catch (error) {
+      sync.reportError(error);
+    }
+  }
+}
+
 /** Events are lost while the socket is down, so each connect refetches everything that they would have changed. */
 export function* watchServerData(sync: SyncContext): SagaIterator {
   yield fork(retryTask, sync, registerPushToken);
+  yield takeLeading(reportConnectFailure, pollServerData, sync);
   yield takeLatest(markOnline, refreshOtherQueries, sync);
   yield takeLatest(markOnline, retryTask, sync, refreshCurrentUser);
   yield takeLatest(markOnline, retryTask, sync, refreshReactions);

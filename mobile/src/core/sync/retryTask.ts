@@ -2,7 +2,7 @@ import {retryWithBackoff} from '@core/api';
 import type {SagaIterator} from 'redux-saga';
 import type {SyncContext} from './syncContext';
 
-export type SyncTask = (sync: SyncContext) => Promise<unknown>;
+type SyncTask = (sync: SyncContext) => Promise<unknown>;
 
 export function retryTask(sync: SyncContext, task: SyncTask): SagaIterator {
   return retryWithBackoff(sync.device.crashReporter, () => task(sync));

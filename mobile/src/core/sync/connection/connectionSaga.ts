@@ -8,7 +8,12 @@ import {expireSession} from '@core/session';
 import type {SagaIterator} from 'redux-saga';
 import {call, delay, put, race, select, take} from 'redux-saga/effects';
 import type {SyncContext} from '../syncContext';
-import {markConnecting, markOffline, markOnline} from './connectionSlice';
+import {
+  markConnecting,
+  markOffline,
+  markOnline,
+  reportConnectFailure,
+} from './connectionSlice';
 
 function isNetworkLoss(action: unknown): boolean {
   return setNetworkConnected.match(action) && !action.payload;
@@ -20,6 +25,8 @@ function* connectWithBackoff({socket}: SyncContext): SagaIterator {
     if (markOnline.match(yield take([markOnline, markOffline]))) {
       failureCount = 1;
       yield take(markOffline.match);
+    } else {
+      yield put(reportConnectFailure());
     }
     yield delay(getBackoffMs(failureCount));
   }

@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createAction, createSlice} from '@reduxjs/toolkit';
 
 export type ConnectionState = 'connecting' | 'online' | 'offline';
 
@@ -16,3 +16,7 @@ export const connectionSlice = createSlice({
 export const {markConnecting, markOffline, markOnline} =
   connectionSlice.actions;
 export const {selectConnectionState} = connectionSlice.selectors;
+
+export const reportConnectFailure = createAction(
+  'connection/reportConnectFailure',
+);

@@ -113,9 +113,16 @@ async function displayMissedUpdates(
         !isMissed || selectIsAppActive(sync.getState()),
       );
     }
-    alertCounts[id] = Math.max(alertCount, handledCount);
   }
-  await writeAlertCounts(sync, alertCounts);
+  const newCounts = notifications
+    .filter(({id, alertCount}) => alertCount > (alertCounts[id] ?? 0))
+    .map(({id, alertCount}) => [id, alertCount]);
+  if (newCounts.length > 0) {
+    await writeAlertCounts(sync, {
+      ...alertCounts,
+      ...Object.fromEntries(newCounts),
+    });
+  }
 }
 
 /** Makes the tray match the server: it cancels what was read on any device and shows what no push delivered. */

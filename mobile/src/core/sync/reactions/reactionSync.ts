@@ -80,20 +80,23 @@ export async function deliverReaction(
   });
 }
 
-export async function refreshReactions(sync: SyncContext): Promise<void> {
-  if (selectUser(sync.getState())?.role !== 'client') {
-    return;
-  }
+async function fetchReactions(sync: SyncContext): Promise<void> {
   const initialReactions = selectConfirmedReactions(sync.getState());
   const {reactions} = await sync.api.callEndpoint(endpoints.listReactions, {});
   const mayBeStale =
     selectConfirmedReactions(sync.getState()) !== initialReactions;
   await (mayBeStale
-    ? refreshReactions(sync)
+    ? fetchReactions(sync)
     : saveReactions(
         sync,
         Object.fromEntries(
           reactions.map(({listingId, value}) => [listingId, value]),
         ),
       ));
+}
+
+export async function refreshReactions(sync: SyncContext): Promise<void> {
+  if (selectUser(sync.getState())?.role === 'client') {
+    await sync.runCoalesced('refreshReactions', () => fetchReactions(sync));
+  }
 }

@@ -32,6 +32,10 @@ export function markBoardRead(
   collaborationId: string,
   lastReadSequenceNumber: number,
 ): void {
+  // React still runs a pending effect of a screen whose session has just expired.
+  if (sync.signal.aborted) {
+    return;
+  }
   const state = sync.getState();
   const isAdvance =
     lastReadSequenceNumber >

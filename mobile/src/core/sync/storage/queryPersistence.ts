@@ -53,13 +53,17 @@ export function persistQueries({
   queryClient,
   reportError,
 }: SyncContext): Unsubscribe {
+  // A refetch that changes nothing keeps the identity of `state.data`.
+  const savedData = new WeakMap<object, unknown>();
   return queryClient.getQueryCache().subscribe(event => {
     const {queryKey, meta, state} = event.query;
     if (
       event.type === 'updated' &&
       event.action.type === 'success' &&
-      meta?.isPersisted !== false
+      meta?.isPersisted !== false &&
+      savedData.get(event.query) !== state.data
     ) {
+      savedData.set(event.query, state.data);
       const query: CachedQuery = {
         queryKey,
         data: limitPageCount(state.data),
