@@ -1,3 +1,5 @@
+import {openLink, restartApp} from './phone';
+
 export function getBoardLink(board) {
   return `porchnote://board/${board.id}`;
 }
@@ -17,4 +19,10 @@ export function getComposer(page) {
 export async function sendMessage(page, text) {
   await getComposer(page).fill(text);
   await page.getByRole('button', {name: 'Send', exact: true}).click();
+}
+
+export async function restartOnBoard(page, board) {
+  await restartApp(page);
+  await page.getByRole('tab', {name: 'Profile'}).waitFor();
+  await openLink(page, getBoardLink(board));
 }

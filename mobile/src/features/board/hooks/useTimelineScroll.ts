@@ -117,6 +117,10 @@ export function useTimelineScroll(
       const isScrollingUp =
         top < lastViewport.current.top && bottom < lastViewport.current.bottom;
       lastViewport.current = {top, bottom};
+      // A late event from the end of the list would otherwise scroll back to it.
+      if (isScrollingToRow) {
+        return;
+      }
       setFollowing(
         (isFollowing.current && !isScrollingUp) ||
           isScrolledToEnd(listRef.current, keyboardInset.current),
