@@ -9,6 +9,8 @@ import {reportError} from './errorHandler';
 
 // Clients send only collaboration ids.
 const MAX_CLIENT_PACKET_BYTES = 16 * 1024;
+// An upgrade is slow when every phone connects at once. A client whose upgrade times out stalls until its ping timeout.
+const UPGRADE_TIMEOUT_MS = 45_000;
 
 export type SocketServer = Server<
   ClientToServerEvents,
@@ -42,6 +44,7 @@ export function createSocketServer(
   const sockets: SocketServer = new Server(server.server, {
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
+    upgradeTimeout: UPGRADE_TIMEOUT_MS,
   });
 
   sockets.use(async (socket, next) => {
