@@ -4,8 +4,12 @@ import {readConfig} from './config';
 import {users} from './database/schema';
 import {StartupError} from './errors';
 import {deleteAccount} from './features/users/deleteAccount';
+import {publishDeletionJob} from './features/users/publishDeletionJob';
+import {enqueueJob} from './jobs/enqueueJob';
 import {runCommand} from './runCommand';
 import {runProgram} from './runProgram';
+
+const MAX_JOB_ATTEMPTS = 3;
 
 await runProgram(async () => {
   const email = emailSchema.safeParse(process.argv[2]).data;
@@ -21,6 +25,12 @@ await runProgram(async () => {
       throw new StartupError(`No account has the email ${email}.`);
     }
     await deleteAccount(context, user.id);
+    await enqueueJob(
+      context.database,
+      publishDeletionJob,
+      {userId: user.id},
+      MAX_JOB_ATTEMPTS,
+    );
   });
   console.log(`The account ${email} is deleted.`);
 });

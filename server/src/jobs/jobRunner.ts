@@ -14,6 +14,7 @@ import {
 } from '../features/auth/jobs';
 import {mediaCleanupJob} from '../features/media/cleanupJob';
 import {unreadEmailJob} from '../features/notifications/unreadEmailJob';
+import {publishDeletionJob} from '../features/users/publishDeletionJob';
 import {transcriptionJob} from '../features/voiceNotes/transcriptionJob';
 import {listingJob} from '../features/listings/listingJob';
 import type {JobDefinition} from './job';
@@ -24,6 +25,7 @@ const JOBS: JobDefinition[] = [
   listingJob,
   deleteExpiredRowsJob,
   sendPasswordResetJob,
+  publishDeletionJob,
   transcriptionJob,
   mediaCleanupJob,
   unreadEmailJob,
