@@ -57,9 +57,12 @@ export function connectClipboard({clipboard}: FakeDevice): void {
 export function connectShareSheet({shareSheet, clipboard}: FakeDevice): void {
   const {shareText, shareFile} = shareSheet;
   shareSheet.shareText = async text => {
-    await shareText(text);
-    clipboard.writeText(text);
-    showSystemBanner({title: 'Shared to the clipboard', body: text});
+    const isShared = await shareText(text);
+    if (isShared) {
+      clipboard.writeText(text);
+      showSystemBanner({title: 'Shared to the clipboard', body: text});
+    }
+    return isShared;
   };
   shareSheet.shareFile = async (uri, mimeType) => {
     await shareFile(uri, mimeType);

@@ -1,6 +1,7 @@
 /** Each method resolves when the user dismisses the sheet too. */
 export interface ShareSheet {
-  shareText(text: string): Promise<void>;
+  /** Resolves false if the user dismissed the sheet without sharing. */
+  shareText(text: string): Promise<boolean>;
   shareFile(uri: string, mimeType: string): Promise<void>;
 }
 

@@ -4,7 +4,8 @@ import type {Clipboard, ShareSheet} from '../sharing';
 
 export const shareSheet: ShareSheet = {
   async shareText(text) {
-    await Share.open({message: text, failOnCancel: false});
+    const {success} = await Share.open({message: text, failOnCancel: false});
+    return success;
   },
   async shareFile(uri, mimeType) {
     await Share.open({url: uri, type: mimeType, failOnCancel: false});

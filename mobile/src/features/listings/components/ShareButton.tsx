@@ -21,11 +21,18 @@ export function ShareButton({listing, onShared}: ShareButtonProps): ReactNode {
     price: formatPrice(listing.price),
     link: formatPublicLink(serverUrl, 'listing', listing.id),
   });
+
+  async function shareListing(): Promise<void> {
+    if (await shareSheet.shareText(text)) {
+      onShared();
+    }
+  }
+
   return (
     <IconButton
       icon="share-variant-outline"
       label={t('listings.detail.share')}
-      onPress={() => shareSheet.shareText(text).then(onShared, showError)}
+      onPress={() => shareListing().catch(showError)}
     />
   );
 }

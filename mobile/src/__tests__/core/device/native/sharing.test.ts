@@ -1,7 +1,9 @@
 import {clipboard, shareSheet} from '@core/device/native/sharing';
 import Share from 'react-native-share';
 
-jest.mock('react-native-share', () => ({open: jest.fn()}));
+jest.mock('react-native-share', () => ({
+  open: jest.fn(async () => ({success: true})),
+}));
 jest.mock('@react-native-clipboard/clipboard', () => {
   let content = '';
   return {
@@ -18,6 +20,14 @@ test('shareText disables rejection on cancel', async () => {
     message: '12 Elm St',
     failOnCancel: false,
   });
+});
+
+test.each([
+  [{success: true, message: 'com.example.mail'}, true],
+  [{success: false, dismissedAction: true, message: 'CANCELED'}, false],
+])('shareText maps the result %j to %p', async (result, expectedValue) => {
+  Share.open.mockResolvedValueOnce(result);
+  expect(await shareSheet.shareText('12 Elm St')).toBe(expectedValue);
 });
 
 test('shareFile passes the URI with its MIME type', async () => {
