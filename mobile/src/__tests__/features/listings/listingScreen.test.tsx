@@ -87,6 +87,20 @@ test("a client's view and share are each recorded once", async () => {
   ).toEqual(['view', 'share']);
 });
 
+test('a cancelled share is not recorded', async () => {
+  const {server, device} = await renderListing();
+  device.shareSheet.isCancelled = true;
+  await pressControl('Share');
+  // A share activity would be requested before this item.
+  await pressControl('Add to board');
+  await waitForLastRequest(server, 'createBoardItem', {
+    body: {kind: 'listing'},
+  });
+  expect(
+    server.getRequests('recordListingActivity').map(({body}) => body.type),
+  ).toEqual(['view']);
+});
+
 test("an agent's view is not recorded", async () => {
   const {server} = await renderListing({user: buildAgent()});
   await screen.findByText('Add to board');
@@ -146,6 +160,16 @@ test('the mortgage payment follows a typed rate', async () => {
 test('an invalid mortgage field shows the cause', async () => {
   await renderListing();
   await enterText('Term (years)', '3');
+  expect(await screen.findByText('Enter 5 to 40 years.')).toBeVisible();
+});
+
+test('a half-typed mortgage field shows its error only after the blur', async () => {
+  await renderListing();
+  const field = await screen.findByLabelText('Term (years)');
+  fireEvent(field, 'focus');
+  fireEvent.changeText(field, '1');
+  expect(screen.queryByText('Enter 5 to 40 years.')).toBeNull();
+  fireEvent(field, 'blur');
   expect(await screen.findByText('Enter 5 to 40 years.')).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import {
   applyMortgageEdit,
+  canCompleteField,
   estimateMortgage,
 } from '@features/listings/utils/mortgageForm';
 
@@ -90,4 +91,22 @@ test('the down payment percent of a blank price is not NaN', () => {
     estimateMortgage(LISTING, {price: '', downAmount: '0'}).fields.downPercent
       .text,
   ).toBe('0');
+});
+
+test.each([
+  [{downAmount: '500,001'}, 'downPercent'],
+  [{downPercent: '101'}, 'downAmount'],
+])('the invalid edit %j leaves %s blank', (edits, name) => {
+  expect(estimateMortgage(LISTING, edits).fields[name].text).toBe('');
+});
+
+test.each([
+  ['price', '', true],
+  ['price', '$500,0', true],
+  ['price', '$500,00', true],
+  ['term', '4', true],
+  ['term', '41', false],
+  ['rate', '65', false],
+])('canCompleteField for %s %p is %p', (name, text, expectedValue) => {
+  expect(canCompleteField(LISTING, {[name]: text}, name)).toBe(expectedValue);
 });

@@ -7,11 +7,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   applyMortgageEdit,
+  canCompleteField,
   estimateMortgage,
   type MortgageEdits,
   type MortgageFieldName,
 } from '../utils/mortgageForm';
-import {PaymentBreakdown} from './PaymentBreakdown';
+import {PaymentBreakdown, PaymentTotal} from './PaymentBreakdown';
 
 const FIELD_NAMES: MortgageFieldName[] = [
   'price',
@@ -33,11 +34,24 @@ export function MortgageCalculator({
 }: MortgageCalculatorProps): ReactNode {
   const {t} = useTranslation();
   const [edits, setEdits] = useState<MortgageEdits>({});
+  const [focusedName, setFocusedName] = useState<MortgageFieldName>();
   const {fields, payment} = estimateMortgage(listing, edits);
+
+  function getErrorMessage(name: MortgageFieldName): string | undefined {
+    const {errorCode} = fields[name];
+    const isHalfTyped =
+      name === focusedName && canCompleteField(listing, edits, name);
+    return errorCode && !isHalfTyped
+      ? describeFieldError(errorCode)
+      : undefined;
+  }
 
   return (
     <Card title={t('listings.mortgage.title')}>
-      <PaymentBreakdown payment={payment} />
+      <PaymentTotal
+        payment={payment}
+        hasError={FIELD_NAMES.some(getErrorMessage)}
+      />
       <View style={styles.grid}>
         {FIELD_NAMES.map(name => (
           <TextField
@@ -47,10 +61,9 @@ export function MortgageCalculator({
             enterKeyHint="done"
             selectTextOnFocus
             value={fields[name].text}
-            errorMessage={
-              fields[name].errorCode &&
-              describeFieldError(fields[name].errorCode)
-            }
+            errorMessage={getErrorMessage(name)}
+            onFocus={() => setFocusedName(name)}
+            onBlur={() => setFocusedName(undefined)}
             onChangeText={text =>
               setEdits(applyMortgageEdit(edits, name, text))
             }
@@ -58,6 +71,7 @@ export function MortgageCalculator({
           />
         ))}
       </View>
+      <PaymentBreakdown payment={payment} />
     </Card>
   );
 }
@@ -67,7 +81,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.md,
-    marginTop: space.sm,
   },
   field: {flexGrow: 1, width: '40%'},
 });

@@ -1,5 +1,6 @@
 import {ThemedText} from '@shared/components';
 import {palette, radius, space} from '@shared/constants/theme.config';
+import {i18n} from '@shared/i18n';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,28 +8,40 @@ import {formatPrice} from '../utils/formatListing';
 import {PAYMENT_PARTS, type MonthlyPayment} from '../utils/mortgagePayment';
 import {FactRow} from './FactRow';
 
+function formatAmount(amount: number | undefined): string {
+  return amount === undefined
+    ? i18n.t('listings.mortgage.noTotal')
+    : formatPrice(amount);
+}
+
 interface PaymentBreakdownProps {
   payment: MonthlyPayment | null;
 }
 
+interface PaymentTotalProps extends PaymentBreakdownProps {
+  hasError: boolean;
+}
+
 /** Keeps its height without a payment, so that the fields below stay in position while the user types. */
+export function PaymentTotal({
+  payment,
+  hasError,
+}: PaymentTotalProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View accessible aria-live="polite">
+      <ThemedText variant="display">{formatAmount(payment?.total)}</ThemedText>
+      <ThemedText variant="detail" color="textMuted">
+        {t(hasError ? 'listings.mortgage.invalid' : 'listings.mortgage.total')}
+      </ThemedText>
+    </View>
+  );
+}
+
 export function PaymentBreakdown({payment}: PaymentBreakdownProps): ReactNode {
   const {t} = useTranslation();
-
-  function formatPart(part: keyof MonthlyPayment): string {
-    return payment
-      ? formatPrice(payment[part])
-      : t('listings.mortgage.noTotal');
-  }
-
   return (
     <View style={styles.column}>
-      <View accessible aria-live="polite">
-        <ThemedText variant="display">{formatPart('total')}</ThemedText>
-        <ThemedText variant="detail" color="textMuted">
-          {t(payment ? 'listings.mortgage.total' : 'listings.mortgage.invalid')}
-        </ThemedText>
-      </View>
       <View style={styles.bar}>
         {payment &&
           PAYMENT_PARTS.map(part => (
@@ -43,7 +56,7 @@ export function PaymentBreakdown({payment}: PaymentBreakdownProps): ReactNode {
           key={part}
           leading={<View style={[styles.dot, styles[part]]} />}
           label={t(`listings.mortgage.part.${part}`)}
-          value={formatPart(part)}
+          value={formatAmount(payment?.[part])}
         />
       ))}
     </View>

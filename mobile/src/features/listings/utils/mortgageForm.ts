@@ -17,6 +17,8 @@ const DEFAULT_RATE = '6.5';
 const DEFAULT_TERM = '30';
 const DEFAULT_INSURANCE_RATIO = 0.0035;
 
+type ListingCosts = Pick<Listing, 'price' | 'taxAnnual' | 'hoaMonthly'>;
+
 export type MortgageFieldName = keyof MortgageTerms | 'downPercent';
 /** The texts that the user typed. Every other field follows the listing and the defaults. */
 export type MortgageEdits = Partial<Record<MortgageFieldName, string>>;
@@ -60,7 +62,7 @@ function limitDownPayment(schema: NumberSchema, max: number): NumberSchema {
   return schema.refine((value = 0) => value <= max, 'down_payment_above_price');
 }
 
-/** The field that was typed last determines the other. */
+/** The field that was typed last determines the other, which is blank while that one is invalid. */
 function parseDownPayment(
   edits: MortgageEdits,
   price: number,
@@ -71,14 +73,16 @@ function parseDownPayment(
       edits.downPercent ?? DEFAULT_DOWN_PERCENT,
     );
     const value = (price * downPercent.value) / 100;
-    return {downPercent, downAmount: {value, text: formatInteger(value)}};
+    const text = downPercent.errorCode ? '' : formatInteger(value);
+    return {downPercent, downAmount: {value, text}};
   }
   const downAmount = parseField(
     limitDownPayment(amountSchema, price || Infinity),
     edits.downAmount,
   );
   const value = price && Number(((100 * downAmount.value) / price).toFixed(2));
-  return {downAmount, downPercent: {value, text: String(value)}};
+  const text = downAmount.errorCode ? '' : String(value);
+  return {downAmount, downPercent: {value, text}};
 }
 
 export function applyMortgageEdit(
@@ -94,7 +98,7 @@ export function applyMortgageEdit(
 }
 
 export function estimateMortgage(
-  listing: Pick<Listing, 'price' | 'taxAnnual' | 'hoaMonthly'>,
+  listing: ListingCosts,
   edits: MortgageEdits,
 ): MortgageEstimate {
   const price = parseField(
@@ -124,4 +128,16 @@ export function estimateMortgage(
   ) as Record<MortgageFieldName, number>;
   const hasError = entries.some(([, {errorCode}]) => errorCode);
   return {fields, payment: hasError ? null : calculateMonthlyPayment(terms)};
+}
+
+/** True if one or two more digits make the field valid, as for a price of "500,0" or a term of "1". */
+export function canCompleteField(
+  listing: ListingCosts,
+  edits: MortgageEdits,
+  name: MortgageFieldName,
+): boolean {
+  return ['0', '10'].some(digits => {
+    const completedEdits = {...edits, [name]: `${edits[name] ?? ''}${digits}`};
+    return !estimateMortgage(listing, completedEdits).fields[name].errorCode;
+  });
 }

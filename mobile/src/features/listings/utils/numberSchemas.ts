@@ -5,8 +5,8 @@ import {z} from 'zod';
 const MAX_AMOUNT = 1e10;
 
 const AMOUNT_PATTERN = /^([\d,]*\.?\d*)(k|thousand|m|mm|mil|million)?$/;
-// The integer part; a trailing comma is half-typed input.
-const THOUSANDS_PATTERN = /^(\d*|\d{1,3}(,\d{3})*,?)(\.|$)/;
+// The integer part. A trailing comma is half-typed input, and "1500,000" is "500,000" edited on a number pad without a comma.
+const THOUSANDS_PATTERN = /^\d*(,\d{3,})*,?(\.|$)/;
 // "500.000" is half a million in much of the world.
 const PERIOD_GROUPING_PATTERN = /^\d{1,3}(\.\d{3})+$/;
 const DECIMAL_PATTERN = /^\d*[.,]?\d*$/;
