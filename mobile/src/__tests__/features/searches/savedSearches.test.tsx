@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   BOARD_ID,
   buildAgent,
@@ -109,6 +109,28 @@ test('a search without a status is refused', async () => {
   await pressControl('Coming Soon', 'checkbox');
   await pressControl('Save');
   expect(await screen.findByText('Choose at least one status.')).toBeVisible();
+});
+
+test("a filter's error is repeated with its label outside the scroll view", async () => {
+  await openNewSearch();
+  await enterText('Min price', '900k');
+  await enterText('Max price', '600k');
+  await pressControl('Save');
+  expect(
+    await screen.findByText('Max price: This is below the minimum.'),
+  ).toBeVisible();
+});
+
+test('lowering the minimum price clears the error of the maximum', async () => {
+  await openNewSearch();
+  await enterText('Min price', '900k');
+  await enterText('Max price', '600k');
+  await pressControl('Save');
+  await screen.findByText('This is below the minimum.');
+  await enterText('Min price', '500k');
+  await waitFor(() =>
+    expect(screen.queryAllByText(/below the minimum/)).toHaveLength(0),
+  );
 });
 
 test('the list shows a new search before it is refetched', async () => {

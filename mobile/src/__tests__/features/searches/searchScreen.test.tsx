@@ -100,6 +100,13 @@ describe('map', () => {
     expect(screen.getByText('13 homes · Seattle, WA')).toBeVisible();
   });
 
+  test('a map without matches suggests the next step', async () => {
+    await renderSearch({
+      responses: {listMapPins: {pins: []}, searchListings: buildListingPage()},
+    });
+    expect(screen.getByText(/Zoom out or try fewer filters/)).toBeVisible();
+  });
+
   test('a cluster zooms to its padded box', async () => {
     await renderSearch();
     await pressControl('12');

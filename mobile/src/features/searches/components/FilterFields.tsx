@@ -1,8 +1,8 @@
 import {listingStatusSchema, propertyTypeSchema} from '@porchnote/contracts';
 import {FormField} from '@shared/components';
 import {space} from '@shared/constants/theme.config';
-import type {ReactNode} from 'react';
-import {useFormContext} from 'react-hook-form';
+import {useEffect, type ReactNode} from 'react';
+import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FilterFormValues} from '../utils/filterForm';
@@ -13,7 +13,16 @@ const PRICE_FIELD_NAMES = ['minPrice', 'maxPrice'] as const;
 /** Needs a FormProvider whose values include FilterFormValues. */
 export function FilterFields(): ReactNode {
   const {t} = useTranslation();
-  const {control} = useFormContext<FilterFormValues>();
+  const {control, getFieldState, trigger} = useFormContext<FilterFormValues>();
+  const minPrice = useWatch({control, name: 'filters.minPrice'});
+
+  // The maximum holds the range error, which a lower minimum also resolves.
+  useEffect(() => {
+    if (getFieldState('filters.maxPrice').invalid) {
+      trigger('filters.maxPrice');
+    }
+  }, [minPrice, getFieldState, trigger]);
+
   return (
     <>
       <MultiSelectChips

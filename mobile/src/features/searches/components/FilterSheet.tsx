@@ -13,6 +13,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {DEFAULT_FILTERS} from '../utils/describeFilters';
 import {createFilterFormValues, filterFormSchema} from '../utils/filterForm';
+import {FilterErrorBanner} from './FilterErrorBanner';
 import {FilterFields} from './FilterFields';
 
 interface FilterSheetProps {
@@ -52,6 +53,7 @@ export function FilterSheet({
           </Card>
         </FormProvider>
       </ScrollView>
+      <FilterErrorBanner errors={form.formState.errors} />
       <ScreenFooter isRow>
         <Button
           variant="secondary"

@@ -55,6 +55,13 @@ export function MapSearch({initialSearch}: MapSearchProps): ReactNode {
     });
   }
 
+  const mapBanner =
+    matchCount === 0 && !query.error ? (
+      <Banner isFullWidth message={t('searches.noPins')} />
+    ) : (
+      <RefreshErrorBanner {...query} />
+    );
+
   const list = (
     <>
       {!ListingMap && <Banner isFullWidth message={t('searches.noMap')} />}
@@ -103,7 +110,7 @@ export function MapSearch({initialSearch}: MapSearchProps): ReactNode {
               onMoveCamera={search.moveCamera}
               onShowList={() => setIsListVisible(true)}
               visibleBox={bbox}
-              banner={<RefreshErrorBanner {...query} />}
+              banner={mapBanner}
             />
           )}
         </CoveredView>

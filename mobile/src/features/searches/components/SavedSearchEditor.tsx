@@ -21,6 +21,7 @@ import {useSavedSearchEditor} from '../hooks/useSavedSearchEditor';
 import type {SavedSearchDraft} from '../utils/savedSearchForm';
 import {AreaField} from './AreaField';
 import {DeleteSearchButton} from './DeleteSearchButton';
+import {FilterErrorBanner} from './FilterErrorBanner';
 import {FilterFields} from './FilterFields';
 
 interface SavedSearchEditorProps {
@@ -94,6 +95,7 @@ export function SavedSearchEditor({draft}: SavedSearchEditorProps): ReactNode {
           message={describeError(editor.saveError)}
         />
       )}
+      <FilterErrorBanner errors={form.formState.errors} />
       <ScreenFooter isRow>
         {!isBoardCopy && (
           <Button

@@ -10,6 +10,7 @@ export const searches = {
   noMap: 'The map isn’t set up in this version of the app.',
   noMatchesTitle: 'No homes match',
   noMatchesMessage: 'Try a wider area or fewer filters.',
+  noPins: 'No homes match here. Zoom out or try fewer filters.',
   pickListing: 'Share a home',
   newestHomes: 'Newest homes',
   place: {
@@ -45,6 +46,7 @@ export const searches = {
     apply: 'Show homes',
     reset: 'Reset',
     none: 'All homes',
+    error: '{{label}}: {{message}}',
   },
   saved: {
     title: 'Saved searches',
