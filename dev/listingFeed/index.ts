@@ -19,7 +19,7 @@ const pageQuerySchema = z.object({
   $skiptoken: z.coerce.number().int().min(0).catch(0),
 });
 
-export interface ListingFeedOptions {
+interface ListingFeedOptions {
   /** 0, the default, takes a free port. */
   port?: number;
   listingCount?: number;
