@@ -174,6 +174,7 @@ test.describe('opened at the newest item', () => {
       text: 'About this',
       replyToItemId: items[114].id,
     });
+    await getSettledTop(getTimelineText(page, 'About this'));
 
     await getTimeline(page)
       .getByRole('button', {name: /Message 115/})

@@ -63,6 +63,8 @@ export function useTimelineScroll(
       isFollowing.current = false;
       setIsScrollingToRow(true);
       await listRef.current?.scrollToIndex({index, viewPosition});
+      // The first call uses estimated heights for the rows around `index`, which are measured now.
+      await listRef.current?.scrollToIndex({index, viewPosition});
       setIsScrollingToRow(false);
       setFollowing(isScrolledToEnd(listRef.current, keyboardInset.current));
     },
