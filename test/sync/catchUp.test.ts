@@ -171,7 +171,9 @@ test('two concurrent requests for the same older page add it once', async () => 
     loadOlderItems(phone.sync, board.id),
   ]);
 
-  expect(phone.getTexts(board)).toEqual(texts);
+  expect(
+    phone.select(selectBoard, board.id).items.map(item => item.text),
+  ).toEqual(texts);
 });
 
 test('a recently active board that was never opened can be read offline', async () => {
