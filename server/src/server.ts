@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import {API_PREFIX} from '@porchnote/contracts';
 import Fastify from 'fastify';
 import type {Config} from './config';
@@ -36,6 +35,7 @@ import {registerErrorHandler, sendError} from './plugins/errorHandler';
 import {createLoggerOptions} from './plugins/logging';
 import {registerOpenApi} from './plugins/openApi';
 import {registerRateLimit} from './plugins/rateLimit';
+import {registerResponseHeaders} from './plugins/responseHeaders';
 import {parseQueryString, registerSerialization} from './plugins/serialization';
 import {createSocketServer} from './plugins/sockets';
 
@@ -96,7 +96,7 @@ export async function buildServer({
   registerSerialization(server);
   registerErrorHandler(server);
   registerConnectionDraining(server);
-  await server.register(helmet);
+  registerResponseHeaders(server);
   await registerRateLimit(server, config);
 
   registerBoardSocketHandlers(context, authenticateSession);

@@ -26,3 +26,9 @@ test('the OpenAPI document marks a public route as needing no session', async ()
 
   expect(document.paths['/api/v1/config'].get.security).toEqual([]);
 });
+
+test('an API response forbids HTTP caching', async () => {
+  const {headers} = await fetch(`${server.url}/api/v1/config`);
+
+  expect(headers.get('Cache-Control')).toBe('no-store');
+});

@@ -21,8 +21,9 @@ export function publishBoardChange(
   {item, collaboration, push}: BoardChange,
 ): void {
   context.sockets.to(getBoardRoom(collaboration.id)).emit('board:item', item);
-  publishCollaborationUpdate(context, collaboration);
+  // The push goes first: an app that refetched the notification before it would display it silently.
   if (push) {
     dispatchPush(context, push);
   }
+  publishCollaborationUpdate(context, collaboration);
 }

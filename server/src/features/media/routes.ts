@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import {endpoints} from '@porchnote/contracts';
@@ -58,6 +59,7 @@ export function registerMediaRoutes(
 ): void {
   // A scope of their own keeps these plugins' hooks off every other route.
   api.register(async scope => {
+    await scope.register(helmet);
     await scope.register(multipart);
     await scope.register(fastifyStatic, {
       serve: false,
@@ -65,11 +67,6 @@ export function registerMediaRoutes(
       dotfiles: 'allow',
       contentType: false,
       cacheControl: false,
-      setHeaders: reply =>
-        reply.headers({
-          'Cache-Control': 'private, max-age=31536000, immutable',
-          Vary: 'Authorization',
-        }),
     });
     registerUploadRoute(scope, context);
     registerDownloadRoute(scope, context);

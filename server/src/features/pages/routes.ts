@@ -1,4 +1,5 @@
 import formBody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
 import {
   formatAppLink,
   formatPublicLink,
@@ -70,6 +71,7 @@ export async function registerPageRoutes(
   context: ServerContext,
 ): Promise<void> {
   const {config, database} = context;
+  await pages.register(helmet);
   await pages.register(formBody);
   registerResetPasswordPage(pages, context);
 

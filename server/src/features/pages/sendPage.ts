@@ -21,7 +21,6 @@ export function sendPage(
   const view = {appLink: APP_URL_PREFIX, stores, ...values};
   return reply
     .type('text/html; charset=utf-8')
-    .header('Cache-Control', 'no-store')
     .header('Content-Security-Policy', CONTENT_SECURITY_POLICY)
     .send(Mustache.render(LAYOUT, view, {title, content}));
 }
