@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
 import {radius, space, tones, type Tone} from '../constants/theme.config';
 import type {LabeledAction} from '../types/actions';
 import {Glyph, type GlyphName} from './Glyph';
@@ -23,6 +23,14 @@ export function Banner({
   isFullWidth = false,
 }: BannerProps): ReactNode {
   const {color, backgroundColor} = tones[tone];
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (tone === 'error' && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [tone, message]);
+
   return (
     <View
       style={[

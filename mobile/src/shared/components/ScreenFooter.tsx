@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {palette, space} from '../constants/theme.config';
@@ -9,6 +9,8 @@ interface ScreenFooterProps {
   isRow?: boolean;
   /** Moves up with the keyboard. A ScrollContent above it needs `hasStickyFooter`. */
   isSticky?: boolean;
+  /** Full-width banners, which move with the footer. */
+  banners?: ReactNode;
   children: ReactNode;
 }
 
@@ -16,16 +18,15 @@ interface ScreenFooterProps {
 export function ScreenFooter({
   isRow = false,
   isSticky = false,
+  banners,
   children,
 }: ScreenFooterProps): ReactNode {
   // The keyboard covers the bottom inset that Screen has already added.
   const {bottom} = useSafeAreaInsets();
   return (
-    <KeyboardStickyView
-      enabled={isSticky}
-      offset={{opened: bottom}}
-      style={[styles.footer, isRow && styles.row]}>
-      {children}
+    <KeyboardStickyView enabled={isSticky} offset={{opened: bottom}}>
+      {banners}
+      <View style={[styles.footer, isRow && styles.row]}>{children}</View>
     </KeyboardStickyView>
   );
 }

@@ -21,7 +21,7 @@ import {SwipeablePressable} from './SwipeablePressable';
 interface CollaborationSummaryProps {
   collaboration: Collaboration;
   today: number;
-  /** Offered to a screen reader, which cannot swipe. */
+  /** Offered as an accessibility action and on a long press, since a screen reader cannot swipe. */
   onDelete?: () => void;
 }
 
@@ -63,6 +63,7 @@ export function CollaborationSummary({
         onDelete && [{name: 'delete', label: t('common.delete')}]
       }
       onAccessibilityAction={onDelete}
+      onLongPress={onDelete}
       onPress={() => navigation.navigate('Board', {collaborationId: id})}
       style={styles.summary}>
       <Avatar name={otherMember.name} size={48} />

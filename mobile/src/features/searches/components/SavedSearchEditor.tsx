@@ -53,7 +53,7 @@ export function SavedSearchEditor({draft}: SavedSearchEditorProps): ReactNode {
         />
       }>
       <FormProvider {...form}>
-        <ScrollContent>
+        <ScrollContent hasStickyFooter>
           {isBoardCopy && <Banner message={t('searches.editor.boardCopy')} />}
           <Card>
             <FormField
@@ -88,15 +88,21 @@ export function SavedSearchEditor({draft}: SavedSearchEditorProps): ReactNode {
           )}
         </ScrollContent>
       </FormProvider>
-      {editor.saveError && (
-        <Banner
-          isFullWidth
-          tone="error"
-          message={describeError(editor.saveError)}
-        />
-      )}
-      <FilterErrorBanner errors={form.formState.errors} />
-      <ScreenFooter isRow>
+      <ScreenFooter
+        isRow
+        isSticky
+        banners={
+          <>
+            {editor.saveError && (
+              <Banner
+                isFullWidth
+                tone="error"
+                message={describeError(editor.saveError)}
+              />
+            )}
+            <FilterErrorBanner errors={form.formState.errors} />
+          </>
+        }>
         {!isBoardCopy && (
           <Button
             variant="secondary"

@@ -15,7 +15,7 @@ export const common = {
   save: 'Save',
   today: 'Today',
   yesterday: 'Yesterday',
-  offline: 'You’re offline. Showing what’s saved.',
+  offline: 'You’re offline. Only saved content shows.',
   saveOffline: 'You’re offline. Saving needs a connection.',
   loadFailed: 'Couldn’t load this',
   refreshFailed: 'Couldn’t get the latest.',
