@@ -62,6 +62,25 @@ const IMPORT_ZONES = [
     from: `${APP_SOURCE}/core/device/native`,
     message: 'Only mobile/index.js imports the native adapters.',
   },
+  // A server feature may query any table, but imports only features that are listed after it.
+  ...createLayerZones('./server/src/features', {
+    system: [],
+    pages: ['auth', 'invites'],
+    users: ['auth', 'media', 'collaborations'],
+    auth: ['invites', 'activity'],
+    invites: ['contacts', 'notifications', 'collaborations'],
+    reactions: ['listings', 'board', 'activity'],
+    listings: ['places', 'activity', 'notifications', 'collaborations'],
+    places: [],
+    board: ['searches', 'activity', 'media', 'notifications', 'collaborations'],
+    searches: ['collaborations'],
+    activity: ['contacts'],
+    voiceNotes: ['contacts', 'media'],
+    contacts: ['media', 'collaborations'],
+    media: ['collaborations'],
+    notifications: [],
+    collaborations: [],
+  }),
 ];
 
 // These are missing or incomplete on a phone. Node and Chromium have them, so no test would reveal their use.

@@ -6,7 +6,7 @@ import {getViolatedConstraint} from '../../database/databaseErrors';
 import {collaborations, contacts, voiceNotes} from '../../database/schema';
 import {ApiError} from '../../errors';
 import {generateToken} from '../../tokens';
-import {deleteVoiceNotes} from '../voiceNotes/queries';
+import {deleteVoiceNotes} from './deleteVoiceNotes';
 import {getContact, lockContact} from './queries';
 
 const ADDRESS_FIELDS = ['email', 'phone'] as const;

@@ -6,7 +6,7 @@ import type {Database, QueryExecutor} from '../../database/connection';
 import type {JobDefinition} from '../../jobs/job';
 import {sendPushes} from '../notifications/pushes';
 import {rebuildListingAreas} from '../places/listingAreas';
-import {storeListingAlerts} from '../searches/alerts';
+import {storeListingAlerts} from './searchAlerts';
 import {
   findSyncState,
   syncListingFeed,

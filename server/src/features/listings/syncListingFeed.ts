@@ -3,7 +3,7 @@ import type {FastifyBaseLogger} from 'fastify';
 import type {QueryExecutor} from '../../database/connection';
 import {listings, listingSyncState} from '../../database/schema';
 import type {ListingFeed} from '../../integrations/listingFeed/listingFeed';
-import {markSearchesChecked} from '../searches/alerts';
+import {markSearchesChecked} from './searchAlerts';
 import {storeChanges} from './storeChanges';
 
 const HOUR_MS = 60 * 60 * 1000;

@@ -1,9 +1,8 @@
 import type {VoiceNote} from '@porchnote/contracts';
-import {and, desc, eq, inArray, type SQL} from 'drizzle-orm';
-import type {QueryExecutor, Transaction} from '../../database/connection';
-import {media, voiceNotes} from '../../database/schema';
+import {and, desc, eq} from 'drizzle-orm';
+import type {QueryExecutor} from '../../database/connection';
+import {voiceNotes} from '../../database/schema';
 import {requireRow} from '../../errors';
-import {deleteUnreferencedMedia} from '../media/queries';
 
 export async function getVoiceNote(
   executor: QueryExecutor,
@@ -28,17 +27,4 @@ export function listVoiceNotes(
     .from(voiceNotes)
     .where(eq(voiceNotes.contactId, contactId))
     .orderBy(desc(voiceNotes.createdAt));
-}
-
-/** Returns the keys of the audio files to remove after the commit. */
-export async function deleteVoiceNotes(
-  transaction: Transaction,
-  condition: SQL,
-): Promise<string[]> {
-  const rows = await transaction
-    .delete(voiceNotes)
-    .where(condition)
-    .returning({audioKey: voiceNotes.audioKey});
-  const audioKeys = rows.map(row => row.audioKey);
-  return deleteUnreferencedMedia(transaction, inArray(media.key, audioKeys));
 }

@@ -3,9 +3,10 @@ import {eq} from 'drizzle-orm';
 import type {HttpServer, ServerContext} from '../../context';
 import {voiceNotes} from '../../database/schema';
 import {requireIntegration} from '../../errors';
+import {deleteVoiceNotes} from '../contacts/deleteVoiceNotes';
 import {getContact} from '../contacts/queries';
 import {createVoiceNote, retryTranscription, saveVoiceNote} from './mutations';
-import {deleteVoiceNotes, getVoiceNote, listVoiceNotes} from './queries';
+import {getVoiceNote, listVoiceNotes} from './queries';
 
 export function registerVoiceNoteRoutes(
   api: HttpServer,

@@ -2,12 +2,12 @@ import type {Listing} from '@porchnote/contracts';
 import {eq, sql} from 'drizzle-orm';
 import type {QueryExecutor} from '../../database/connection';
 import {NOW, savedSearches} from '../../database/schema';
-import {buildFilterCondition} from '../listings/filterCondition';
 import {
   insertNotifications,
   type NewNotification,
   type NotificationRow,
 } from '../notifications/queries';
+import {buildFilterCondition} from './filterCondition';
 
 const PRICE_FORMAT = new Intl.NumberFormat('en-US', {
   style: 'currency',
