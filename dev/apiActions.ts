@@ -68,10 +68,19 @@ export async function inviteNewContact(
   };
 }
 
-export async function joinBoard(
+/** Adds `client` as a contact of `agent`, invites them and joins. */
+export async function createJoinedBoard(
+  agent: Account,
   client: Account,
-  board: InvitedBoard,
+  contactFields?: Partial<ContactFields>,
 ): Promise<Board> {
+  const {name, email, phone} = client.user;
+  const board = await inviteNewContact(agent, {
+    name,
+    email,
+    phone,
+    ...contactFields,
+  });
   await client.callEndpoint(endpoints.joinInvite, {
     params: {inviteToken: findLinkToken(board.inviteUrl, 'invite')!},
   });

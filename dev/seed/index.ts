@@ -3,13 +3,12 @@ import {setTimeout} from 'node:timers/promises';
 import {endpoints} from '@porchnote/contracts';
 import {
   createAccount,
+  createJoinedBoard,
   inviteNewContact,
-  joinBoard,
   postItem,
   uploadMedia,
   type Account,
   type Board,
-  type ContactFields,
   type InvitedBoard,
 } from '../apiActions';
 import type {Backend} from '../backend';
@@ -45,19 +44,6 @@ async function seedAgent(serverUrl: string): Promise<Account> {
   return agent;
 }
 
-async function createBoard(
-  agent: Account,
-  client: Account,
-  contactFields: Partial<ContactFields>,
-): Promise<Board> {
-  const {name, email, phone} = client.user;
-  client.headers['X-Platform'] = 'ios';
-  return joinBoard(
-    client,
-    await inviteNewContact(agent, {name, email, phone, ...contactFields}),
-  );
-}
-
 async function seedVoiceNote({agent, contactId}: Board): Promise<void> {
   const audioKey = await uploadMedia(
     agent,
@@ -84,8 +70,11 @@ export async function seedDatabase(backend: Backend): Promise<SeededBoards> {
   const agent = await seedAgent(backend.url);
   const houseBuyer = await createAccount(backend.url, TEST_LOGINS.houseBuyer);
   const condoBuyer = await createAccount(backend.url, TEST_LOGINS.condoBuyer);
+  for (const client of [houseBuyer, condoBuyer]) {
+    client.headers['X-Platform'] = 'ios';
+  }
 
-  const houseBoard = await createBoard(agent, houseBuyer, {
+  const houseBoard = await createJoinedBoard(agent, houseBuyer, {
     tags: ['Buyer', 'Pre-approved'],
     preferences: {
       budget: 'Up to $950,000',
@@ -103,7 +92,7 @@ export async function seedDatabase(backend: Backend): Promise<SeededBoards> {
   });
   await advanceTime(database, '70 minutes');
 
-  const condoBoard = await createBoard(agent, condoBuyer, {
+  const condoBoard = await createJoinedBoard(agent, condoBuyer, {
     tags: ['Buyer', 'First home'],
   });
   await seedCondoBoard(database, condoBoard);

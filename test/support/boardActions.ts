@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {endpoints} from '@porchnote/contracts';
 import {insertBoardItem} from '../../server/src/features/board/insertBoardItem';
+import {createBoard} from './fixtures';
 
 /** Posts a message, or the item that `fields` describe, and returns the response for any status. */
 export function sendItem(user, {params}, fields = {}) {
@@ -26,6 +27,12 @@ export async function postMessages(user, board, texts) {
     items.push(await postItem(user, board, {text}));
   }
   return items;
+}
+
+/** Returns a board whose `items` are messages from the agent that the client has not read. */
+export async function createUnreadBoard(server, texts, members) {
+  const board = await createBoard(server, members);
+  return {...board, items: await postMessages(board.agent, board, texts)};
 }
 
 export async function insertFeedback(server, board, listingId, reactionValue) {

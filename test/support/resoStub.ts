@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {sql} from 'drizzle-orm';
 import {afterAll, beforeEach} from 'vitest';
+import {runListingJob} from '../../server/src/features/listings/listingJob';
 import {startTestServer} from './testServer';
 
 export function createResoRecord(fields = {}) {
@@ -24,7 +25,7 @@ export function createResoRecord(fields = {}) {
 }
 
 function createInitialState() {
-  // `pageHandlers` maps a page number, from 1, to a function that answers in that page's place.
+  // `pageHandlers` maps a page number, from 1, to a function that sends that page's response.
   return {records: [], pageSize: 2, requests: [], pageHandlers: {}};
 }
 
@@ -83,5 +84,10 @@ export async function startServerWithResoStub() {
       delete from reactions; delete from listings; delete from listing_areas;
       delete from listing_sync_state; delete from saved_searches`);
   });
-  return {server, stub};
+  /** Replaces the stub's records and runs the listing job. */
+  function syncRecords(...recordFields) {
+    stub.records = recordFields.map(createResoRecord);
+    return runListingJob(server.context);
+  }
+  return {server, stub, syncRecords};
 }

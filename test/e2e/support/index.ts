@@ -6,14 +6,8 @@ import {startStack} from './stack';
 const STACK_TIMEOUT_MS = 120_000;
 
 export {expect} from '@playwright/test';
-export {
-  inviteNewContact,
-  postItem,
-  TEST_PASSWORD,
-  uploadMedia,
-} from '../../../dev/apiActions';
+export {inviteNewContact, postItem} from '../../../dev/apiActions';
 export * from './phone';
-export {generateEmail} from './stack';
 
 export const test = base.extend({
   launchOptions: [LAUNCH_OPTIONS, {scope: 'worker'}],

@@ -3,11 +3,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {preview} from 'vite';
-import {
-  createAccount,
-  inviteNewContact,
-  joinBoard,
-} from '../../../dev/apiActions';
+import {createAccount, createJoinedBoard} from '../../../dev/apiActions';
 import {startBackend} from '../../../dev/backend';
 import {
   formatLoopbackUrl,
@@ -19,11 +15,11 @@ import {createServerProxy} from '../../../dev/preview/viteConfig';
 
 const LISTING_COUNT = 300;
 
-export function generateEmail() {
+function generateEmail() {
   return `${randomUUID().slice(0, 8)}@example.com`;
 }
 
-function createApiHelpers(serverUrl) {
+function createAccountFactories(serverUrl) {
   function createAgent(fields = {}) {
     return createAccount(serverUrl, {
       role: 'agent',
@@ -46,11 +42,7 @@ function createApiHelpers(serverUrl) {
   async function createBoard(members = {}) {
     const agent = members.agent ?? (await createAgent());
     const client = members.client ?? (await createClient());
-    const {name, email, phone} = client.user;
-    return joinBoard(
-      client,
-      await inviteNewContact(agent, {name, email, phone}),
-    );
+    return createJoinedBoard(agent, client);
   }
 
   return {createAgent, createClient, createBoard};
@@ -85,7 +77,7 @@ export async function startStack({listingCount = LISTING_COUNT} = {}) {
 
   return {
     ...backend,
-    ...createApiHelpers(backend.url),
+    ...createAccountFactories(backend.url),
     previewUrl,
     database: backend.context.database,
     async stop() {

@@ -1,6 +1,7 @@
 import {endpoints} from '@porchnote/contracts';
 import {expect, test} from 'vitest';
 import {
+  createUnreadBoard,
   deleteItem,
   editItem,
   getCollaboration,
@@ -16,20 +17,16 @@ import {
 } from '../../support/fixtures';
 import {startTestServer} from '../../support/testServer';
 
-const server = await startTestServer();
+const TEXTS = ['1', '2', '3'];
 
-async function createUnreadBoard() {
-  const board = await createBoard(server);
-  const items = await postMessages(board.agent, board, ['1', '2', '3']);
-  return {...board, items};
-}
+const server = await startTestServer();
 
 async function getUnreadCount(user, board) {
   return (await getCollaboration(user, board)).unreadCount;
 }
 
 test("each member's unreadCount holds only the other member's items", async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
 
   await postItem(board.client, board);
 
@@ -40,7 +37,7 @@ test("each member's unreadCount holds only the other member's items", async () =
 });
 
 test("the other member's items after the cursor stay unread", async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
   await postItem(board.client, board);
   await postItem(board.agent, board);
 
@@ -50,7 +47,7 @@ test("the other member's items after the cursor stay unread", async () => {
 });
 
 test('the cursor does not move back', async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
   await setReadCursor(board.client, board, 2);
 
   await setReadCursor(board.client, board, 1);
@@ -62,7 +59,7 @@ test('the cursor does not move back', async () => {
 });
 
 test('the cursor stops at the last item', async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
 
   await setReadCursor(board.client, board, 99);
 
@@ -73,7 +70,7 @@ test('the cursor stops at the last item', async () => {
 });
 
 test("a member sees the other member's cursor", async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
 
   await setReadCursor(board.client, board, 2);
 
@@ -87,7 +84,7 @@ test.each([
 ])(
   'deleting %s item (index %i) leaves %i unread',
   async (_name, index, expectedCount) => {
-    const board = await createUnreadBoard();
+    const board = await createUnreadBoard(server, TEXTS);
     await setReadCursor(board.client, board, 1);
 
     await deleteItem(board.agent, board.items[index]);
@@ -97,7 +94,7 @@ test.each([
 );
 
 test('an edit does not make an item unread again', async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
   await setReadCursor(board.client, board, 3);
 
   await editItem(board.agent, board.items[0], 'New');

@@ -7,7 +7,7 @@ import {
   startServerWithResoStub,
 } from '../../support/resoStub';
 
-const {server, stub} = await startServerWithResoStub();
+const {server, stub, syncRecords} = await startServerWithResoStub();
 
 const PAGE_FAULTS = {
   'a connection reset': response => response.destroy(),
@@ -16,11 +16,6 @@ const PAGE_FAULTS = {
     response.writeHead(429, {'Retry-After': '3600'}).end(),
   'truncated JSON': response => response.end('{"value": [{'),
 };
-
-function syncRecords(...recordFields) {
-  stub.records = recordFields.map(createResoRecord);
-  return runListingJob(server.context);
-}
 
 async function runFullPass(...recordFields) {
   await server.database

@@ -1,33 +1,15 @@
-import {execFile} from 'node:child_process';
 import {expect, test} from 'vitest';
 import {listings} from '../../../server/src/database/schema';
 import {
   createResoRecord,
   startServerWithResoStub,
 } from '../../support/resoStub';
+import {runServerProgram} from '../../support/serverProgram';
 
 const {server, stub} = await startServerWithResoStub();
 
-function runSyncCommand(variables = {}) {
-  const {DATABASE_URL, PUBLIC_URL, LISTING_FEED_URL, MEDIA_DIRECTORY} =
-    server.context.config;
-  const env = {
-    ...process.env,
-    DATABASE_URL,
-    PUBLIC_URL,
-    LISTING_FEED_URL,
-    MEDIA_DIRECTORY,
-    ...variables,
-  };
-  return new Promise(resolve => {
-    execFile(
-      process.execPath,
-      ['--import', 'tsx', 'server/src/syncListings.ts'],
-      {env},
-      (error, stdout, stderr) =>
-        resolve({exitCode: error?.code ?? 0, stdout, stderr}),
-    );
-  });
+function runSyncCommand(variables) {
+  return runServerProgram(server, 'syncListings', {variables});
 }
 
 test('the command imports the listings, prints its progress and exits', async () => {

@@ -3,6 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {NOW, users} from '../../../server/src/database/schema';
 import {insertBoardItem} from '../../../server/src/features/board/insertBoardItem';
 import {
+  createUnreadBoard,
   deleteItem,
   editItem,
   insertFeedback,
@@ -18,18 +19,13 @@ import {startTestServer} from '../../support/testServer';
 
 const server = await startTestServer();
 
-async function createUnreadBoard(texts, members) {
-  const board = await createBoard(server, members);
-  return {...board, items: await postMessages(board.agent, board, texts)};
-}
-
 function listUnread(user) {
   return listNotifications(user, {state: 'unread'});
 }
 
 describe('content', () => {
   test('a message notifies the other member', async () => {
-    const board = await createUnreadBoard(['Offer\nby 5?']);
+    const board = await createUnreadBoard(server, ['Offer\nby 5?']);
 
     expect(await listNotifications(board.client)).toMatchObject([
       {
@@ -46,13 +42,13 @@ describe('content', () => {
   });
 
   test('the author is not notified', async () => {
-    const {agent} = await createUnreadBoard(['1']);
+    const {agent} = await createUnreadBoard(server, ['1']);
 
     expect(await listNotifications(agent)).toEqual([]);
   });
 
   test('a later message updates the row in place, also after it was read', async () => {
-    const board = await createUnreadBoard(['1']);
+    const board = await createUnreadBoard(server, ['1']);
     const [{id}] = await listNotifications(board.client);
     await setReadCursor(board.client, board, 1);
 
@@ -78,7 +74,7 @@ describe('content', () => {
   );
 
   test('a long text is cut between characters', async () => {
-    const {client} = await createUnreadBoard([`a${'🏠'.repeat(200)}`]);
+    const {client} = await createUnreadBoard(server, [`a${'🏠'.repeat(200)}`]);
 
     expect(await listNotifications(client)).toMatchObject([
       {body: `a${'🏠'.repeat(79)}…`},
@@ -96,7 +92,7 @@ describe('content', () => {
   });
 
   test('an edit replaces the body without an alert', async () => {
-    const {agent, client, items} = await createUnreadBoard(['Old']);
+    const {agent, client, items} = await createUnreadBoard(server, ['Old']);
 
     await editItem(agent, items[0], 'New');
 
@@ -106,7 +102,7 @@ describe('content', () => {
   });
 
   test('deleting the newest message shows the one before it', async () => {
-    const {agent, client, items} = await createUnreadBoard(['1', '2']);
+    const {agent, client, items} = await createUnreadBoard(server, ['1', '2']);
 
     await deleteItem(agent, items[1]);
 
@@ -125,8 +121,10 @@ describe('content', () => {
 
 describe('read state', () => {
   test("reading a board marks only that board's row read", async () => {
-    const board = await createUnreadBoard(['1']);
-    const otherBoard = await createUnreadBoard(['1'], {client: board.client});
+    const board = await createUnreadBoard(server, ['1']);
+    const otherBoard = await createUnreadBoard(server, ['1'], {
+      client: board.client,
+    });
 
     await setReadCursor(board.client, board, 1);
 
@@ -136,7 +134,7 @@ describe('read state', () => {
   });
 
   test('the row stays unread while an item is', async () => {
-    const board = await createUnreadBoard(['1', '2']);
+    const board = await createUnreadBoard(server, ['1', '2']);
 
     await setReadCursor(board.client, board, 1);
 
@@ -144,7 +142,7 @@ describe('read state', () => {
   });
 
   test('deleting the last unread item marks the row read', async () => {
-    const {agent, client, items} = await createUnreadBoard(['1']);
+    const {agent, client, items} = await createUnreadBoard(server, ['1']);
 
     await deleteItem(agent, items[0]);
 
@@ -152,7 +150,7 @@ describe('read state', () => {
   });
 
   test('a read that waited for a send leaves the row unread', async () => {
-    const board = await createUnreadBoard(['1']);
+    const board = await createUnreadBoard(server, ['1']);
 
     await runBehindLock(
       server,

@@ -7,6 +7,7 @@ import {
 } from '../../../server/src/database/schema';
 import {unreadEmailJob} from '../../../server/src/features/notifications/unreadEmailJob';
 import {
+  createUnreadBoard,
   deleteBoard,
   deleteItem,
   insertFeedback,
@@ -17,15 +18,9 @@ import {
 import {createBoard, updateRow} from '../../support/fixtures';
 import {PUBLIC_URL, startTestServer} from '../../support/testServer';
 
-const server = await startTestServer();
+const TEXTS = ['Lockbox code'];
 
-async function createUnreadBoard() {
-  const board = await createBoard(server);
-  return {
-    ...board,
-    item: await postItem(board.agent, board, {text: 'Lockbox code'}),
-  };
-}
+const server = await startTestServer();
 
 /** Moves the board's times into the past, runs the job, and returns the emails of this run that link to the board. */
 async function runJobAfter(minuteCount, board) {
@@ -47,7 +42,7 @@ async function runJobAfter(minuteCount, board) {
 }
 
 test('a message that is unread for 5 minutes is announced with its sender and link', async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
 
   expect(await runJobAfter(5, board)).toEqual([
     {
@@ -59,17 +54,19 @@ test('a message that is unread for 5 minutes is announced with its sender and li
 });
 
 test('the email holds no message text', async () => {
-  const [email] = await runJobAfter(5, await createUnreadBoard());
+  const [email] = await runJobAfter(5, await createUnreadBoard(server, TEXTS));
 
   expect(email.text).not.toContain('Lockbox');
 });
 
 test('no email is sent before 5 minutes', async () => {
-  expect(await runJobAfter(4, await createUnreadBoard())).toEqual([]);
+  expect(await runJobAfter(4, await createUnreadBoard(server, TEXTS))).toEqual(
+    [],
+  );
 });
 
 test('a newer message does not postpone the email', async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
   await runJobAfter(4, board);
   await postItem(board.agent, board);
 
@@ -77,7 +74,7 @@ test('a newer message does not postpone the email', async () => {
 });
 
 test('a message is announced once', async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
   await runJobAfter(5, board);
 
   expect(await runJobAfter(120, board)).toEqual([]);
@@ -89,7 +86,7 @@ test.each([
 ])(
   '%i minutes after an email, a new message makes %i more',
   async (minuteCount, expectedCount) => {
-    const board = await createUnreadBoard();
+    const board = await createUnreadBoard(server, TEXTS);
     await runJobAfter(5, board);
     await postItem(board.agent, board);
 
@@ -98,7 +95,7 @@ test.each([
 );
 
 test('a refused email is sent again an hour later', async () => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
   server.senders.email.isFailing = true;
   await runJobAfter(5, board);
   server.senders.email.isFailing = false;
@@ -108,7 +105,7 @@ test('a refused email is sent again an hour later', async () => {
 
 test.each([
   ['the message is read', board => setReadCursor(board.client, board, 1)],
-  ['the message is deleted', board => deleteItem(board.agent, board.item)],
+  ['the message is deleted', board => deleteItem(board.agent, board.items[0])],
   ['the board is muted', board => muteBoard(board.client, board)],
   ['the board is deleted', deleteBoard],
   [
@@ -126,7 +123,7 @@ test.each([
       }),
   ],
 ])('no email is sent when %s', async (_name, changeBoard) => {
-  const board = await createUnreadBoard();
+  const board = await createUnreadBoard(server, TEXTS);
 
   await changeBoard(board);
 

@@ -1,67 +1,32 @@
-import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import net from 'node:net';
 import {endpoints} from '@porchnote/contracts';
 import {sql} from 'drizzle-orm';
 import {io} from 'socket.io-client';
-import {
-  afterAll,
-  beforeAll,
-  describe,
-  expect,
-  onTestFinished,
-  test,
-  vi,
-} from 'vitest';
+import {beforeAll, describe, expect, onTestFinished, test} from 'vitest';
 import {lockCollaboration} from '../../../server/src/features/collaborations/membership';
 import {listItems, sendItem} from '../../support/boardActions';
 import {waitForBlockedQuery} from '../../support/databaseLocks';
 import {createBoard} from '../../support/fixtures';
-import {PUBLIC_URL, startTestServer} from '../../support/testServer';
+import {
+  runServerProgram,
+  startServerProcess,
+} from '../../support/serverProgram';
+import {startTestServer} from '../../support/testServer';
 
-const START_TIMEOUT_MS = 25_000;
-
-const {database, context} = await startTestServer();
-const children = [];
-afterAll(() => children.forEach(child => child.kill('SIGKILL')));
-
-/** Runs the production entry point. */
-function spawnServer(variables) {
-  const {DATABASE_URL, MEDIA_DIRECTORY} = context.config;
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'server/src/main.ts'],
-    {
-      env: {DATABASE_URL, MEDIA_DIRECTORY, PUBLIC_URL, PORT: '0', ...variables},
-    },
-  );
-  children.push(child);
-  const serverProcess = {child, output: '', exit: once(child, 'close')};
-  for (const stream of [child.stdout, child.stderr]) {
-    stream.on('data', data => (serverProcess.output += data));
-  }
-  return serverProcess;
-}
-
-async function startServerProcess() {
-  const serverProcess = spawnServer();
-  const url = await vi.waitUntil(
-    () => /listening at (http:[^"]+)/.exec(serverProcess.output)?.[1],
-    START_TIMEOUT_MS,
-  );
-  return Object.assign(serverProcess, {url, database});
-}
-
-async function waitForExit(serverProcess) {
-  const [exitCode] = await serverProcess.exit;
-  return {exitCode, output: serverProcess.output};
-}
+const testServer = await startTestServer();
+const {database} = testServer;
 
 describe('start-up', () => {
   test('a missing variable stops it with one sentence', async () => {
-    expect(await waitForExit(spawnServer({PUBLIC_URL: undefined}))).toEqual({
+    expect(
+      await runServerProgram(testServer, 'main', {
+        variables: {PUBLIC_URL: undefined},
+      }),
+    ).toEqual({
       exitCode: 1,
-      output: 'Environment variable PUBLIC_URL is not set.\n',
+      stdout: '',
+      stderr: 'Environment variable PUBLIC_URL is not set.\n',
     });
   });
 
@@ -73,9 +38,12 @@ describe('start-up', () => {
     });
     const DATABASE_URL = `postgres://user:secret@127.0.0.1:${closingServer.address().port}/porchnote`;
 
-    expect(await waitForExit(spawnServer({DATABASE_URL}))).toEqual({
+    expect(
+      await runServerProgram(testServer, 'main', {variables: {DATABASE_URL}}),
+    ).toEqual({
       exitCode: 1,
-      output: expect.stringMatching(
+      stdout: '',
+      stderr: expect.stringMatching(
         /^Cannot connect to the database in DATABASE_URL: [\w ]+\.\n$/,
       ),
     });
@@ -86,7 +54,7 @@ describe('SIGTERM during a send', () => {
   let result;
 
   beforeAll(async () => {
-    const server = await startServerProcess();
+    const server = await startServerProcess(testServer);
     const board = await createBoard(server);
     const socket = io(server.url, {
       extraHeaders: board.client.headers,
@@ -101,13 +69,13 @@ describe('SIGTERM during a send', () => {
       await lockCollaboration(transaction, board.id);
       const response = sendItem(board.agent, board);
       await waitForBlockedQuery(server);
-      server.child.kill('SIGTERM');
-      return {response, disconnectReason: await disconnection};
+      const exit = server.sendSignal('SIGTERM');
+      return {response, exit, disconnectReason: await disconnection};
     });
     result = {
       ...pending,
       response: await pending.response,
-      ...(await waitForExit(server)),
+      ...(await pending.exit),
     };
   });
 
@@ -134,7 +102,7 @@ describe('the log', () => {
   let output;
 
   beforeAll(async () => {
-    const server = await startServerProcess();
+    const server = await startServerProcess(testServer);
     const board = await createBoard(server);
     const {agent, inviteToken} = board;
     Object.assign(secrets, {inviteToken, sessionToken: agent.sessionToken});
@@ -155,8 +123,8 @@ describe('the log', () => {
     ]) {
       await fetch(server.url + path).then(response => response.text());
     }
-    server.child.kill('SIGTERM');
-    ({output} = await waitForExit(server));
+    const {stdout, stderr} = await server.sendSignal('SIGTERM');
+    output = stdout + stderr;
   });
 
   test('is JSON and names the cause of a failed request', () => {

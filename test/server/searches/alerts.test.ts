@@ -1,14 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {endpoints} from '@porchnote/contracts';
 import {beforeEach, describe, expect, test} from 'vitest';
-import {runListingJob} from '../../../server/src/features/listings/listingJob';
 import {createBoard} from '../../support/fixtures';
-import {
-  createResoRecord,
-  startServerWithResoStub,
-} from '../../support/resoStub';
+import {startServerWithResoStub} from '../../support/resoStub';
 
-const {server, stub} = await startServerWithResoStub();
+const {server, stub, syncRecords} = await startServerWithResoStub();
 
 let board;
 beforeEach(async () => {
@@ -38,11 +34,6 @@ function shareSearch({id}, author = board.client) {
     params: board.params,
     body: {id: randomUUID(), kind: 'search', savedSearchId: id},
   });
-}
-
-function syncRecords(...recordFields) {
-  stub.records = recordFields.map(createResoRecord);
-  return runListingJob(server.context);
 }
 
 async function failSyncOnSecondPage(...recordFields) {

@@ -1,22 +1,19 @@
-import {execFile} from 'node:child_process';
-import {promisify} from 'node:util';
 import {endpoints} from '@porchnote/contracts';
 import {expect, test} from 'vitest';
 import {publishDeletionJob} from '../../../server/src/features/users/publishDeletionJob';
 import {createClient} from '../../support/fixtures';
 import {runQueuedJobs} from '../../support/queuedJobs';
+import {runServerProgram} from '../../support/serverProgram';
 import {connectSocket} from '../../support/socketClient';
 import {startTestServer} from '../../support/testServer';
 
 const server = await startTestServer();
 
-function runDeleteCommand(email) {
-  const {DATABASE_URL, MEDIA_DIRECTORY, PUBLIC_URL} = server.context.config;
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'server/src/deleteAccount.ts', email],
-    {env: {DATABASE_URL, MEDIA_DIRECTORY, PUBLIC_URL}},
-  );
+async function runDeleteCommand(email) {
+  const result = await runServerProgram(server, 'deleteAccount', {
+    programArguments: [email],
+  });
+  expect(result).toMatchObject({exitCode: 0, stderr: ''});
 }
 
 test('the delete-account command deletes the account of an email as it was typed', async () => {

@@ -2,7 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
 import {answerWithHtml, dropRequest, dropResponse} from '../support/faultProxy';
 
-export const PHONE_COUNT = 3;
+const PHONE_COUNT = 3;
 const FAULT_DELAY_MS = 150;
 const FAULT_SCHEDULE_LENGTH = 1000;
 

@@ -2,7 +2,7 @@
 // FAULT_SEED repeats a run's steps and fault schedule; the interleaving still depends on real timing.
 import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
-import {afterAll, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {createBoard, createSession} from '../../support/fixtures';
 import {startTestServer} from '../../support/testServer';
 import {createPhone, waitUntil} from '../support/phone';
@@ -13,7 +13,7 @@ import {
   CONVERGENCE_TIMEOUT_MS,
   countViolations,
   expectPhoneToMatchDatabase,
-  listStoredItems,
+  selectItemRows,
 } from './verification';
 
 const RUN_SIZES = {
@@ -36,7 +36,6 @@ const runSize = RUN_SIZES[process.env.MODE === 'long' ? 'long' : 'short'];
 const seed = Number(process.env.FAULT_SEED ?? runSize.defaultSeed);
 
 const server = await startKillableServer(await startTestServer());
-afterAll(server.kill);
 
 const totals = {
   sendCount: 0,
@@ -110,7 +109,7 @@ async function runScenario(scenario) {
     await performSteps(actors, scenario);
     await endFaults(actors);
 
-    const storedItems = await listStoredItems(server, actors[0].board);
+    const storedItems = await selectItemRows(server, actors[0].board);
     const violations = countViolations(actors, storedItems);
     totals.sendCount += actors.flatMap(actor => actor.sends).length;
     Object.assign(totals, violations);

@@ -4,7 +4,7 @@ import {expect} from 'vitest';
 // Longer than the longest backoff, so that the phones must converge without help.
 export const CONVERGENCE_TIMEOUT_MS = 90_000;
 
-export async function listStoredItems({database}, board) {
+export async function selectItemRows({database}, board) {
   const {rows} = await database.$client.query(
     'select id, text, revision, sequence_number as "sequenceNumber" from board_items where collaboration_id = $1 order by sequence_number',
     [board.id],
