@@ -19,7 +19,7 @@ interface BackendOptions {
   mediaDirectory: string;
   publicUrl: string;
   previewUrl: string;
-  /** 0 takes a free port. */
+  /** 0 selects a free port. */
   ports: {api: number; listingFeed: number; identityProvider: number};
   listingCount?: number;
 }

@@ -7,7 +7,7 @@ import {
   type EndpointResponse,
 } from '@porchnote/contracts';
 
-export interface HttpResponse {
+interface HttpResponse {
   status: number;
   body: unknown;
 }

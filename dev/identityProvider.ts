@@ -48,7 +48,7 @@ const LOGIN_PAGE = `<!doctype html>
 <p>Dev identity provider</p>
 ${DEV_IDENTITIES.map(({subject, name, email}) => `<a href="?subject=${subject}"><b>${name}</b> ${email}</a>`).join('\n')}`;
 
-export interface DevIdentityProvider {
+interface DevIdentityProvider {
   issuer: string;
   clientId: string;
   stop(): Promise<void>;

@@ -77,7 +77,7 @@ export async function ensureDatabase(
   return getDatabaseUrl(databaseName);
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

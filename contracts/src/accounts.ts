@@ -15,7 +15,7 @@ import {
 export const roleSchema = z.enum(['agent', 'client'], 'required');
 export type Role = z.infer<typeof roleSchema>;
 
-export const notificationSettingsSchema = z.object({
+const notificationSettingsSchema = z.object({
   boardUpdates: z.boolean(),
   listingAlerts: z.boolean(),
   inviteJoined: z.boolean(),
@@ -35,7 +35,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   sessionToken: z.string(),
   user: userSchema,
 });
@@ -51,7 +51,7 @@ export const newAccountSchema = profileSchema.extend({
   role: roleSchema,
   inviteToken: tokenSchema.optional(),
 });
-export const signUpSchema = newAccountSchema.extend({
+const signUpSchema = newAccountSchema.extend({
   password: newPasswordSchema,
 });
 export const signInSchema = z.object({
@@ -60,13 +60,13 @@ export const signInSchema = z.object({
 });
 
 /** What the app holds after an OpenID Connect authorization with PKCE. */
-export const ssoTokensSchema = z.object({
+const ssoTokensSchema = z.object({
   idToken: createLineSchema(10_000).min(1),
   accessToken: createLineSchema(10_000).optional(),
 });
 export type SsoTokens = z.infer<typeof ssoTokensSchema>;
 
-export const ssoProfileSchema = z.object({
+const ssoProfileSchema = z.object({
   name: z.string().nullable(),
   email: z.string().nullable(),
   phone: z.string().nullable(),

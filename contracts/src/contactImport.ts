@@ -7,7 +7,7 @@ import {normalizeLine} from './text';
 
 export type ImportSkipReason = ImportResult['skipped'][number]['reason'];
 
-export interface ImportedContact {
+interface ImportedContact {
   name: string;
   email: string | null;
   /** E.164. */

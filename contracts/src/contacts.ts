@@ -18,9 +18,9 @@ import {
 import {reactionValueSchema} from './listings';
 import {removeDuplicateLabels} from './text';
 
-export const MAX_IMPORT_CONTACT_COUNT = 10_000;
+const MAX_IMPORT_CONTACT_COUNT = 10_000;
 
-export const tagSchema = createLineSchema(30).min(1, 'required');
+const tagSchema = createLineSchema(30).min(1, 'required');
 
 export const preferencesSchema = z
   .object({
@@ -35,7 +35,7 @@ export const preferencesSchema = z
   .partial();
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const contactSchema = z.object({
+const contactSchema = z.object({
   id: idSchema,
   agentId: idSchema,
   name: z.string(),
@@ -86,7 +86,7 @@ const importRequestSchema = z.object({
     ),
 });
 
-export const importResultSchema = z.object({
+const importResultSchema = z.object({
   addedCount: countSchema,
   skippedCount: countSchema,
   skipped: z.array(
@@ -104,7 +104,7 @@ export const importResultSchema = z.object({
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 
-export const activityEventSchema = z.object({
+const activityEventSchema = z.object({
   id: idSchema,
   contactId: idSchema,
   userId: idSchema,

@@ -1,4 +1,4 @@
-// Field schemas that forms and routes share. Their messages are codes, which the app words for its user.
+// Field schemas that forms and routes share. Their messages are codes, which the app translates into user-facing text.
 import {z} from 'zod';
 import {parsePhone} from './phone';
 import {normalizeLine, removeUnstorableCharacters} from './text';

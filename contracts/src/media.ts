@@ -6,7 +6,7 @@ export const MAX_UPLOAD_MEGABYTES = 25;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
 export const MAX_PHOTO_SIDE_PIXELS = 2048;
 
-export const mediaKindSchema = z.enum(['photo', 'file', 'audio']);
+const mediaKindSchema = z.enum(['photo', 'file', 'audio']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 
 const mediaVariantSchema = z.enum(['original', 'thumbnail']);

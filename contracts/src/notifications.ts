@@ -21,7 +21,7 @@ export const pushMessageSchema = z.object({
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-export const notificationSchema = pushMessageSchema.extend({
+const notificationSchema = pushMessageSchema.extend({
   userId: idSchema,
   /** True when the board is muted or the user turned this type off: it is listed, but not displayed by the system. */
   isMuted: z.boolean(),

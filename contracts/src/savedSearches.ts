@@ -5,7 +5,7 @@ import {listingFiltersSchema} from './listingFilters';
 
 export const MAX_SEARCH_NAME_LENGTH = 60;
 
-export const savedSearchSchema = z.object({
+const savedSearchSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   /** Set on the copy that sharing puts on a board. */

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Endpoint} from './endpoint';
 
-export const serverConfigSchema = z.object({
+const serverConfigSchema = z.object({
   isEmailAvailable: z.boolean(),
   isSmsAvailable: z.boolean(),
   isListingFeedAvailable: z.boolean(),

@@ -4,9 +4,9 @@ import type {ErrorResponse} from './errors';
 import {countSchema, idSchema} from './fields';
 import type {PushMessage} from './notifications';
 
-export type CollaborationEvent = z.infer<typeof collaborationParamsSchema>;
+type CollaborationEvent = z.infer<typeof collaborationParamsSchema>;
 
-export const boardReadEventSchema = collaborationParamsSchema.extend({
+const boardReadEventSchema = collaborationParamsSchema.extend({
   userId: idSchema,
   lastReadSequenceNumber: countSchema,
 });

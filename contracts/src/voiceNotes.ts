@@ -12,7 +12,7 @@ export const MAX_VOICE_NOTE_SECONDS = 300;
 export const MAX_TRANSCRIPT_LENGTH = 20_000;
 
 /** The states `recording` and `uploading` exist only on the phone, before the server has the note. */
-export const voiceNoteSchema = z.object({
+const voiceNoteSchema = z.object({
   id: idSchema,
   agentId: idSchema,
   contactId: idSchema,

@@ -20,7 +20,7 @@ const pageQuerySchema = z.object({
 });
 
 interface ListingFeedOptions {
-  /** 0, the default, takes a free port. */
+  /** 0, the default, selects a free port. */
   port?: number;
   listingCount?: number;
   seed?: number;

@@ -62,11 +62,11 @@ async function seedScheduling(database: Database, board: Board): Promise<void> {
   const question = await postItem(client, board, {
     text: 'Love the second one. Could we see it this week?',
   });
-  const mistake = await postItem(client, board, {
+  const deletedItem = await postItem(client, board, {
     text: 'Can you pick up dog food?',
   });
   await client.callEndpoint(endpoints.deleteBoardItem, {
-    params: {...params, itemId: mistake.id},
+    params: {...params, itemId: deletedItem.id},
   });
   await advanceTime(database, '12 minutes');
   const answer = await postItem(agent, board, {

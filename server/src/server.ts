@@ -39,13 +39,13 @@ import {registerResponseHeaders} from './plugins/responseHeaders';
 import {parseQueryString, registerSerialization} from './plugins/serialization';
 import {createSocketServer} from './plugins/sockets';
 
-export interface ServerDependencies {
+interface ServerDependencies {
   config: Config;
   database: Database;
   integrations: Integrations;
 }
 
-export interface BuiltServer {
+interface BuiltServer {
   server: HttpServer;
   context: ServerContext;
 }

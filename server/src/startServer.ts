@@ -10,7 +10,7 @@ import {buildServer} from './server';
 // After a restart, every phone connects at once. The operating system lowers this to its own maximum.
 const LISTEN_BACKLOG = 65_535;
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   context: ServerContext;
   /** Rejects if the job runner gives up, as it does after a long database outage. */

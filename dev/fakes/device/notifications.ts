@@ -64,7 +64,7 @@ export function createFakeNotificationTray(
   return tray;
 }
 
-export interface FakePushService extends PushService, Fallible {
+interface FakePushService extends PushService, Fallible {
   receivePush(message: PushMessage): void;
 }
 

@@ -1,7 +1,7 @@
 import type {Credentials} from '@core/session';
 import type {Session} from '@porchnote/contracts';
 
-export interface StoredSession {
+interface StoredSession {
   secret: string;
   values: Record<string, string>;
 }

@@ -1,7 +1,7 @@
 import type {BoundingBox} from '@porchnote/contracts';
 
-// Mercator's vertical stretch at the latitude of the dev listings.
-const LATITUDE_STRETCH = 1.48;
+// Mercator's scale factor at the latitude of the dev listings.
+const LATITUDE_SCALE_FACTOR = 1.48;
 const MIN_SCALE = 20;
 const MAX_SCALE = 400_000;
 
@@ -26,7 +26,7 @@ export function fitCamera(
   const scale = clampScale(
     Math.min(
       width / (east - west),
-      height / (north - south) / LATITUDE_STRETCH,
+      height / (north - south) / LATITUDE_SCALE_FACTOR,
     ),
   );
   return {
@@ -51,7 +51,7 @@ export function moveCamera(
     ...camera,
     lng: Math.min(Math.max(camera.lng + deltaX / camera.scale, -180), 180),
     lat: Math.min(
-      Math.max(camera.lat - deltaY / camera.scale / LATITUDE_STRETCH, -90),
+      Math.max(camera.lat - deltaY / camera.scale / LATITUDE_SCALE_FACTOR, -90),
       90,
     ),
   };
@@ -70,6 +70,8 @@ export function projectPoint(
 ): {x: number; y: number} {
   return {
     x: camera.width / 2 + (lng - camera.lng) * camera.scale,
-    y: camera.height / 2 - (lat - camera.lat) * camera.scale * LATITUDE_STRETCH,
+    y:
+      camera.height / 2 -
+      (lat - camera.lat) * camera.scale * LATITUDE_SCALE_FACTOR,
   };
 }

@@ -1,7 +1,7 @@
 import {selectKeychainState, selectSessionToken} from '@core/session';
 import {selectIsHydrated, type SyncState} from '@core/sync';
 
-export type StartupState = 'loading' | 'locked' | 'signedOut' | 'signedIn';
+type StartupState = 'loading' | 'locked' | 'signedOut' | 'signedIn';
 
 export function selectStartupState(state: SyncState): StartupState {
   const keychainState = selectKeychainState(state);

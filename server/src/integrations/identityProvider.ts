@@ -31,7 +31,7 @@ export interface Identity {
 
 export interface IdentityProvider {
   verifyIdToken(idToken: string): Promise<Identity>;
-  /** Asks the userinfo endpoint for what the ID token lacks. A field that cannot be had stays null. */
+  /** Asks the userinfo endpoint for what the ID token lacks. An unavailable field stays null. */
   completeProfile(
     identity: Identity,
     accessToken?: string,

@@ -40,14 +40,14 @@ function createTask(context: ServerContext, job: JobDefinition): Task {
 }
 
 /** A deployment is one process, so a lock that exists at start-up is a killed process's. It would otherwise last 4 hours. */
-async function releaseAbandonedJobs({database}: ServerContext): Promise<void> {
+async function unlockOrphanedJobs({database}: ServerContext): Promise<void> {
   await database.execute(sql`
     select graphile_worker.force_unlock_workers(array_agg(locked_by))
     from graphile_worker.jobs where locked_by is not null`);
 }
 
 export async function startJobRunner(context: ServerContext): Promise<Runner> {
-  await releaseAbandonedJobs(context);
+  await unlockOrphanedJobs(context);
   return run({
     pgPool: context.database.$client,
     concurrency: JOB_CONCURRENCY,

@@ -146,7 +146,7 @@ test("another board's id answers 409", async () => {
   expect((await sendItem(board.agent, otherBoard, {id})).status).toBe(409);
 });
 
-test('a rejected send leaves no gap between its neighbours', async () => {
+test('a rejected send leaves no gap in the sequence numbers', async () => {
   const board = await createBoard(server);
 
   for (const text of ['1', ' ', '3']) {

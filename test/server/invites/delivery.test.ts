@@ -38,7 +38,7 @@ describe('through an SMTP server', async () => {
   await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
   afterAll(() => smtpServer.close());
 
-  async function emailInvite(options) {
+  async function sendEmailInvite(options) {
     configureSenders({
       SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
     });
@@ -46,7 +46,7 @@ describe('through an SMTP server', async () => {
   }
 
   test('the contact receives the invite link', async () => {
-    const {mail, contact, collaboration} = await emailInvite();
+    const {mail, contact, collaboration} = await sendEmailInvite();
 
     expect(mail).toMatchObject({
       recipients: [contact.email],
@@ -55,7 +55,7 @@ describe('through an SMTP server', async () => {
   });
 
   test('the mail cannot be replied to', async () => {
-    const {mail} = await emailInvite();
+    const {mail} = await sendEmailInvite();
 
     expect(mail.from.value).toEqual([
       {name: 'Porchnote', address: 'no-reply@porchnote.example'},
@@ -64,7 +64,7 @@ describe('through an SMTP server', async () => {
   });
 
   test('a name with markup and a line break adds no header and no HTML part', async () => {
-    const {mail, contact} = await emailInvite({
+    const {mail, contact} = await sendEmailInvite({
       agentFields: {name: MARKUP_NAME},
     });
 
@@ -76,7 +76,7 @@ describe('through an SMTP server', async () => {
   });
 
   test('a refused recipient marks the invite as failed', async () => {
-    const {collaboration} = await emailInvite({
+    const {collaboration} = await sendEmailInvite({
       contactFields: {email: REFUSED_EMAIL},
     });
 
@@ -85,7 +85,7 @@ describe('through an SMTP server', async () => {
 });
 
 describe('through an SMS gateway', () => {
-  async function textInvite({gatewayResponse, agentFields} = {}) {
+  async function sendSmsInvite({gatewayResponse, agentFields} = {}) {
     const gateway = await startStubServer(gatewayResponse);
     configureSenders({
       SMS_GATEWAY_URL: gateway.url,
@@ -96,7 +96,7 @@ describe('through an SMS gateway', () => {
   }
 
   test('the gateway receives the phone and the link, with its token', async () => {
-    const {request, collaboration} = await textInvite();
+    const {request, collaboration} = await sendSmsInvite();
 
     expect(request.headers.get('Authorization')).toBe('Bearer gateway-token');
     expect(await request.json()).toEqual({
@@ -106,7 +106,7 @@ describe('through an SMS gateway', () => {
   });
 
   test('a name with markup and a line break stays on one line', async () => {
-    const {request} = await textInvite({agentFields: {name: MARKUP_NAME}});
+    const {request} = await sendSmsInvite({agentFields: {name: MARKUP_NAME}});
 
     expect((await request.json()).text).toMatch(/^b Zoë b Bcc Lee invited you/);
   });
@@ -118,7 +118,7 @@ describe('through an SMS gateway', () => {
   ])(
     'gateway status %i marks the invite as %s',
     async (status, expectedState) => {
-      const {collaboration} = await textInvite({gatewayResponse: {status}});
+      const {collaboration} = await sendSmsInvite({gatewayResponse: {status}});
 
       expect(collaboration.inviteDeliveryState).toBe(expectedState);
     },

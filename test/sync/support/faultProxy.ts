@@ -34,18 +34,18 @@ export function answerWithError(code) {
 
 /** Returns a fault that forwards the request and keeps its response until `release` is called. */
 export function holdResponse() {
-  const gate = new EventTarget();
-  const held = once(gate, 'held');
-  const released = once(gate, 'released');
+  const eventTarget = new EventTarget();
+  const held = once(eventTarget, 'held');
+  const released = once(eventTarget, 'released');
   async function applyFault(forwardRequest) {
     const response = await forwardRequest();
-    gate.dispatchEvent(new Event('held'));
+    eventTarget.dispatchEvent(new Event('held'));
     await released;
     return response;
   }
   return Object.assign(applyFault, {
     held,
-    release: () => gate.dispatchEvent(new Event('released')),
+    release: () => eventTarget.dispatchEvent(new Event('released')),
   });
 }
 

@@ -39,7 +39,7 @@ function toSession(user) {
 }
 
 /** The app's real store, sagas, API client and socket client on a fake device, behind a fault proxy. */
-export class Phone {
+class Phone {
   reportedErrors = [];
 
   constructor(proxy, device) {

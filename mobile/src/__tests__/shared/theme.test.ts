@@ -11,7 +11,7 @@ function getLuminance(hexColor) {
 }
 
 test.each(Object.entries(tones))(
-  'the %s text colour has a contrast of 4.5 on each of its backgrounds',
+  'the %s text color has a contrast of 4.5 on each of its backgrounds',
   (_name, {color, backgroundColor}) => {
     const contrasts = [backgroundColor, palette.surface, palette.page].map(
       background =>

@@ -7,7 +7,7 @@ import type {SagaIterator} from 'redux-saga';
 import {call, delay, race, take} from 'redux-saga/effects';
 import {reportUnexpectedError} from './errors';
 
-/** Doubles with each failure up to a cap. Jitter keeps phones from reconnecting in step. */
+/** Doubles with each failure up to a cap. Jitter keeps phones from reconnecting simultaneously. */
 export function getBackoffMs(failureCount: number): number {
   const upperBoundMs = Math.min(
     INITIAL_BACKOFF_MS * 2 ** (failureCount - 1),
@@ -16,7 +16,7 @@ export function getBackoffMs(failureCount: number): number {
   return upperBoundMs * (0.5 + Math.random() / 2);
 }
 
-export function* waitForBackoff(failureCount: number): SagaIterator {
+function* waitForBackoff(failureCount: number): SagaIterator {
   yield race([delay(getBackoffMs(failureCount)), take(skipBackoff.match)]);
 }
 

@@ -23,7 +23,7 @@ export function throwNetworkError(error: Error): never {
   throw new NetworkError(error.message);
 }
 
-/** Unwinds work that belongs to a login session that has ended. */
+/** Aborts work that belongs to a login session that has ended. */
 export class SessionEndedError extends CodedError {
   constructor() {
     super(

@@ -11,7 +11,7 @@ export interface ListingMapProps {
   cameraBox: BoundingBox;
   pins: LabeledMapPin[];
   selectedListingId: string | null;
-  /** Called when the camera comes to rest. */
+  /** Called when the camera becomes idle. */
   onVisibleBoxChange: (bbox: BoundingBox) => void;
   onPinPress: (pin: MapPin) => void;
   onMapPress: () => void;

@@ -7,7 +7,7 @@ import {IconButton} from './IconButton';
 import {Overlay, type OverlayProps} from './Overlay';
 import {ThemedText} from './ThemedText';
 
-export interface BottomSheetProps extends Omit<OverlayProps, 'alignment'> {
+interface BottomSheetProps extends Omit<OverlayProps, 'alignment'> {
   title: string;
   /** Takes the full height, with the page's background, as a QueryList needs. Otherwise the sheet fits its content. */
   isFullHeight?: boolean;

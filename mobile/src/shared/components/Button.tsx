@@ -33,7 +33,7 @@ const VARIANTS = {
   },
 } as const;
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: keyof typeof VARIANTS;
   icon?: GlyphName;

@@ -5,7 +5,7 @@ import {CountBadge} from './CountBadge';
 import {Glyph, type GlyphName} from './Glyph';
 import {Touchable, type TouchableProps} from './Touchable';
 
-export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: GlyphName;
   label: string;
   color?: ColorName;

@@ -11,7 +11,7 @@ import {
   type ScreenHeaderProps,
 } from './ScreenHeader';
 
-export interface ScreenLayoutProps extends ScreenHeaderProps {
+interface ScreenLayoutProps extends ScreenHeaderProps {
   /** Replaces the offline banner's text; null hides the banner. */
   offlineMessage?: string | null;
   children: ReactNode;

@@ -11,7 +11,7 @@ interface SwitchRowProps {
   onValueChange: (value: boolean) => void;
 }
 
-/** The whole row is the control, since a switch alone is smaller than a thumb. */
+/** The whole row is the control, since a switch alone is smaller than MIN_TOUCH_SIZE. */
 export function SwitchRow({
   label,
   hint,

@@ -1,6 +1,6 @@
 import type {TextStyle} from 'react-native';
 
-/** Each text colour has a contrast of at least 4.5:1 on `surface`, on `page` and on its own tint. */
+/** Each text color has a contrast of at least 4.5:1 on `surface`, on `page` and on its own tint. */
 export const palette = {
   primary: '#2563EB',
   primaryPressed: '#1D4ED8',
@@ -27,7 +27,7 @@ export const palette = {
 } as const;
 export type ColorName = keyof typeof palette;
 
-/** A text colour with its background. */
+/** A text color with its background. */
 export const tones = {
   neutral: {color: 'textMuted', backgroundColor: palette.page},
   primary: {color: 'primary', backgroundColor: palette.primaryTint},

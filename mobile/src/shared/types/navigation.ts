@@ -35,7 +35,7 @@ export type StackRoutes = {
   /** With `sequenceNumber`, a board that is already open scrolls to that item. */
   Board: {collaborationId: string; sequenceNumber?: number};
   BoardSearch: {collaborationId: string; filter?: 'homes'};
-  /** A read-only view of one item among its neighbours. */
+  /** A read-only view of one item among its neighbors. */
   BoardExcerpt: {collaborationId: string; sequenceNumber: number};
   /** The offline queue's failed entries, including those of deleted boards. */
   Unsent: undefined;

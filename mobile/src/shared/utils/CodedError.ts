@@ -1,4 +1,4 @@
-/** An expected failure. Its `message` is technical; the app words `code` and `fieldErrors` for its user. */
+/** An expected failure. Its `message` is technical; the app translates `code` and `fieldErrors` into user-facing text. */
 export class CodedError extends Error {
   readonly code: string;
   readonly fieldErrors: Record<string, string>;

@@ -5,7 +5,7 @@ export function describeErrorCode(code: string): string {
   return i18n.t(`errors.${code}`, {defaultValue: i18n.t('errors.unknown')});
 }
 
-/** Words any error for the user. */
+/** Returns the user-facing message for any `error`. */
 export function describeError(error: unknown): string {
   return describeErrorCode(
     error instanceof CodedError ? error.code : 'unknown',

@@ -7,7 +7,7 @@ import {and, eq, isNull} from 'drizzle-orm';
 import type {QueryExecutor} from '../../database/connection';
 import {activityEvents, collaborations, users} from '../../database/schema';
 
-export interface Activity {
+interface Activity {
   userId: string;
   type: ActivityEvent['type'];
   platform: ClientPlatform;

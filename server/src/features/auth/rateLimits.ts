@@ -10,7 +10,7 @@ export const PASSWORD_RESET_RATE_LIMIT = {max: 30, timeWindow: '15 minutes'};
 
 type LimitOptions = Parameters<HttpServer['createRateLimit']>[0];
 
-export interface AttemptLimiter {
+interface AttemptLimiter {
   /** Throws `rate_limited` at the first limit that is exceeded; the later limits do not count that attempt. */
   countAttempt(request: FastifyRequest): Promise<void>;
   refundAttempt(request: FastifyRequest): Promise<void>;
@@ -45,7 +45,7 @@ function createAttemptLimiter(
   };
 }
 
-/** One IP address can use only a fifth of an account's attempts, so a single stranger cannot lock its owner out. */
+/** One IP address can use only a fifth of an account's attempts, so a single attacker cannot lock its owner out. */
 export function createSignInLimiter(api: HttpServer): AttemptLimiter {
   return createAttemptLimiter(api, [
     {
@@ -58,7 +58,7 @@ export function createSignInLimiter(api: HttpServer): AttemptLimiter {
   ]);
 }
 
-/** The window is no longer than a link's life, so a user whose limit is used up has a valid link. */
+/** The window is no longer than a reset token's lifetime, so a user whose limit is used up has a valid link. */
 export function createPasswordResetLimiter(api: HttpServer): AttemptLimiter {
   return createAttemptLimiter(api, [
     {max: 5, timeWindow: '1 hour', keyGenerator: getRequestEmail},

@@ -25,7 +25,7 @@ export async function startSession(
 }
 
 /**
- * Moves `pushToken` to the session and extends the session's life. The app registers on each
+ * Moves `pushToken` to the session and extends the session's expiry. The app registers on each
  * start, which makes the expiry slide without a write on other requests.
  */
 export function registerPushToken(

@@ -46,7 +46,7 @@ export async function acceptInvite(
     .select({id: collaborations.contactId})
     .from(collaborations)
     .where(matchPendingInvite(inviteToken));
-  // The contact is locked first, as lockContact requires. The loser of a race rolls this back.
+  // The contact is locked first, as lockContact requires. A concurrent join that finds the invite used rolls this back.
   await transaction
     .update(contacts)
     .set({userId: client.id})

@@ -5,7 +5,7 @@ import {boardItems, collaborations, media} from '../../database/schema';
 import {ApiError, requireRow} from '../../errors';
 import {isOpenBoardOf} from '../collaborations/membership';
 
-export type MediaRow = typeof media.$inferSelect;
+type MediaRow = typeof media.$inferSelect;
 
 const HAS_NO_ITEM = sql`not exists (select from board_items where board_items.media_key = media.key)`;
 const HAS_NO_VOICE_NOTE = sql`not exists (select from voice_notes where voice_notes.audio_key = media.key)`;

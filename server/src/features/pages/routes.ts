@@ -16,7 +16,7 @@ import {findInvite} from '../invites/pendingInvites';
 import {sendPage} from './sendPage';
 import * as templates from './templates';
 
-// Any id passes, so that a mangled link gets a page and not the API's JSON error.
+// Any id passes, so that a malformed link gets a page and not the API's JSON error.
 const schema = {params: z.object({id: z.string().overwrite(normalizeLine)})};
 const resetFormSchema = z.object({password: newPasswordSchema});
 

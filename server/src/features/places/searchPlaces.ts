@@ -13,8 +13,8 @@ import {
 import {createSearchKey} from './searchKey';
 
 const MAX_PLACE_COUNT = 8;
-const MAX_NEARNESS_SCORE = 3;
-const HALF_NEARNESS_KILOMETERS = 50;
+const MAX_PROXIMITY_SCORE = 3;
+const HALF_PROXIMITY_KILOMETERS = 50;
 
 function convertToPlace({label, lat, lng, bbox}: Area): Place {
   return {label, lat, lng, bbox};
@@ -29,10 +29,10 @@ function scoreArea(
   const distanceKilometers = Math.min(
     ...listingCities.map(city => getDistanceKilometers(area, city)),
   );
-  const nearnessScore =
-    MAX_NEARNESS_SCORE / (1 + distanceKilometers / HALF_NEARNESS_KILOMETERS);
+  const proximityScore =
+    MAX_PROXIMITY_SCORE / (1 + distanceKilometers / HALF_PROXIMITY_KILOMETERS);
   const wholeWordScore = area.searchKey.startsWith(queryKey) ? 2 : 0;
-  return Math.log10(area.population + 1) + nearnessScore + wholeWordScore;
+  return Math.log10(area.population + 1) + proximityScore + wholeWordScore;
 }
 
 async function findAreas(

@@ -14,7 +14,7 @@ import {enqueueJob} from '../../jobs/enqueueJob';
 import type {JobDefinition} from '../../jobs/job';
 
 const RETRY_COUNT = 3;
-// The spare attempts store `failed` when a crash or a database outage interrupts the last retry.
+// The extra attempts store `failed` when a crash or a database outage interrupts the last retry.
 const MAX_JOB_ATTEMPTS = 10;
 
 /** A note that the agent saved or deleted meanwhile no longer matches, so the job leaves it alone. */

@@ -35,5 +35,5 @@ export interface ListingFeed {
   ): AsyncIterable<ListingFeedPage>;
 }
 
-/** The source is unreachable, refuses or answers with something else than a page. The message is one sentence. */
+/** The source is unreachable, refuses or answers with something other than a page. The message is one sentence. */
 export class ListingFeedError extends Error {}

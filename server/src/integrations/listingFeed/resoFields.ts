@@ -1,4 +1,4 @@
-// An optional field with an unusable value counts as absent, so that it does not cost the whole listing.
+// An optional field with an unusable value counts as absent, so that it does not invalidate the whole listing.
 import {normalizeLine} from '@porchnote/contracts';
 import {z} from 'zod';
 

@@ -16,7 +16,7 @@ const OPTIONAL_DIRECTION = '(n|north|s|south)?(e|east|w|west)?';
 // A cell is about 1 km wide.
 const GRID_CELLS_PER_DEGREE = 100;
 
-const meaningfulLineSchema = allowUnusable(
+const nonPlaceholderLineSchema = allowUnusable(
   lineSchema.refine(text => !PLACEHOLDER_TEXT.test(text)),
 );
 
@@ -27,11 +27,11 @@ export const locationFieldsSchema = z.object({
   StreetName: optionalLineSchema,
   StreetSuffix: optionalLineSchema,
   StreetDirSuffix: optionalLineSchema,
-  UnitNumber: meaningfulLineSchema,
+  UnitNumber: nonPlaceholderLineSchema,
   City: optionalLineSchema,
   StateOrProvince: optionalLineSchema,
   PostalCode: optionalLineSchema,
-  SubdivisionName: meaningfulLineSchema,
+  SubdivisionName: nonPlaceholderLineSchema,
   Latitude: allowUnusable(createNumberSchema(-90, 90)),
   Longitude: allowUnusable(createNumberSchema(-180, 180)),
 });
@@ -113,7 +113,7 @@ function keepAlphanumerics(text: string): string {
 }
 
 /** Looks for the house number followed by one of the address's next two words, with any spelling of a direction between them. */
-function mentionsAddress(text: string, record: LocationFields): boolean {
+function containsAddress(text: string, record: LocationFields): boolean {
   const [houseNumber, ...words] = formatStreetAddress(record)
     .split(' ')
     .map(keepAlphanumerics);
@@ -140,11 +140,11 @@ export function withholdAddress(
     tourUrl: null,
     lat: snapToCellCenter(listing.lat),
     lng: snapToCellCenter(listing.lng),
-    description: mentionsAddress(listing.description, record)
+    description: containsAddress(listing.description, record)
       ? ''
       : listing.description,
-    photos: listing.photos.filter(url => !mentionsAddress(url, record)),
-    videoUrl: mentionsAddress(listing.videoUrl ?? '', record)
+    photos: listing.photos.filter(url => !containsAddress(url, record)),
+    videoUrl: containsAddress(listing.videoUrl ?? '', record)
       ? null
       : listing.videoUrl,
   };

@@ -11,7 +11,10 @@ export interface MapSize {
 }
 
 /** Keeps the position of `pin`, which is known to overlap no other. */
-function absorbPin(pin: MapPin, {listingCount, price, bbox}: MapPin): MapPin {
+function addToCluster(
+  pin: MapPin,
+  {listingCount, price, bbox}: MapPin,
+): MapPin {
   return {
     ...pin,
     listingId: null,
@@ -48,7 +51,7 @@ export function mergeOverlappingPins(
         Math.abs(lat - pin.lat) < minLatDistance,
     );
     if (neighbor) {
-      mergedPins[mergedPins.indexOf(neighbor)] = absorbPin(neighbor, pin);
+      mergedPins[mergedPins.indexOf(neighbor)] = addToCluster(neighbor, pin);
     } else {
       mergedPins.push(pin);
     }
