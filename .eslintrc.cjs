@@ -23,6 +23,8 @@ const IMPORT_ZONES = [
       ? {...zone, target: './mobile/{*.*,src/!(__tests__)/**}'}
       : zone,
   ),
+  {target: './mobile/{App.tsx,index.js}', from: `${APP_SOURCE}/__tests__`},
+  {target: `${APP_SOURCE}/!(__tests__)/**`, from: './mobile/App.tsx'},
   ...createLayerZones(APP_SOURCE, {
     navigation: ['features', 'core', 'shared'],
     store: ['features', 'core', 'shared'],
