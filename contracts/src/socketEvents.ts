@@ -1,16 +1,14 @@
-import {z} from 'zod';
-import {collaborationParamsSchema, type BoardItem} from './board';
+import type {z} from 'zod';
+import type {BoardItem, collaborationParamsSchema} from './board';
 import type {ErrorResponse} from './errors';
-import {countSchema, idSchema} from './fields';
 import type {PushMessage} from './notifications';
 
 type CollaborationEvent = z.infer<typeof collaborationParamsSchema>;
 
-const boardReadEventSchema = collaborationParamsSchema.extend({
-  userId: idSchema,
-  lastReadSequenceNumber: countSchema,
-});
-export type BoardReadEvent = z.infer<typeof boardReadEventSchema>;
+export interface BoardReadEvent extends CollaborationEvent {
+  userId: string;
+  lastReadSequenceNumber: number;
+}
 
 export type JoinAcknowledgement = {boardRevision: number} | ErrorResponse;
 
