@@ -29,10 +29,10 @@ export async function saveSearch(
   const {listings} = await owner.callEndpoint(endpoints.searchListings, {
     querystring: filters,
   });
-  // A listing without a position also withholds its street address.
+  // Leaves out the listings that withhold their street address.
   return {
     savedSearchId: id,
-    listings: listings.filter(({lat}) => lat !== null),
+    listings: listings.filter(({address}) => /^\d/.test(address)),
   };
 }
 
