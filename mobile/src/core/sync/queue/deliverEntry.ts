@@ -1,10 +1,10 @@
-import {invalidateEndpoint, setEndpointData} from '@core/api';
+import {invalidateEndpoint, setEndpointData, type ApiClient} from '@core/api';
 import {
   endpoints,
   type BoardItem,
   type NewBoardItem,
 } from '@porchnote/contracts';
-import {ignoreErrorCode} from '@shared/utils/CodedError';
+import {hasErrorCode, ignoreErrorCode} from '@shared/utils/CodedError';
 import {saveBoard} from '../board/boardCache';
 import {receiveItem} from '../board/boardSync';
 import {deliverReaction} from '../reactions/reactionSync';
@@ -14,8 +14,31 @@ import {
   getItemKind,
   type ItemEntry,
   type QueueEntry,
+  type SendEntry,
   type VoiceNoteEntry,
 } from './queueEntry';
+
+async function postItem(api: ApiClient, entry: SendEntry): Promise<BoardItem> {
+  const params = {collaborationId: entry.collaborationId};
+  const body = {
+    ...entry.content,
+    id: entry.itemId,
+    kind: getItemKind(entry),
+    mediaKey: entry.attachment?.mediaKey,
+  } as NewBoardItem;
+  try {
+    return await api.callEndpoint(endpoints.createBoardItem, {params, body});
+  } catch (error) {
+    if (!body.replyToItemId || !hasErrorCode(error, 'not_found')) {
+      throw error;
+    }
+    // The original was never stored if it failed, or was deleted before its first attempt.
+    return api.callEndpoint(endpoints.createBoardItem, {
+      params,
+      body: {...body, replyToItemId: null},
+    });
+  }
+}
 
 function sendItemRequest(
   {api}: SyncContext,
@@ -24,15 +47,8 @@ function sendItemRequest(
   const {collaborationId, itemId} = entry;
   const params = {collaborationId, itemId};
   switch (entry.type) {
-    case 'send': {
-      const body = {
-        ...entry.content,
-        id: itemId,
-        kind: getItemKind(entry),
-        mediaKey: entry.attachment?.mediaKey,
-      } as NewBoardItem;
-      return api.callEndpoint(endpoints.createBoardItem, {params, body});
-    }
+    case 'send':
+      return postItem(api, entry);
     case 'edit':
       return api.callEndpoint(endpoints.editBoardItem, {
         params,
