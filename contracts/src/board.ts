@@ -4,15 +4,19 @@ import {
   countSchema,
   createTextSchema,
   idSchema,
+  nextCursorSchema,
+  pageQuerySchema,
   queryIntegerSchema,
   searchQuerySchema,
   timestampSchema,
 } from './fields';
+import {createCommaSeparatedSchema} from './listingFilters';
 import {listingIdSchema, reactionValueSchema} from './listings';
 import {mediaDetailsSchema} from './media';
 
 export const MAX_MESSAGE_LENGTH = 10_000;
 export const MAX_CATCH_UP_REVISIONS = 500;
+export const MAX_HOME_BATCH_SIZE = 50;
 
 export const boardItemKindSchema = z.enum([
   'message',
@@ -101,6 +105,15 @@ const boardHomeSchema = z.object({
   notes: z.array(boardItemSchema),
 });
 export type BoardHome = z.infer<typeof boardHomeSchema>;
+
+const boardHomePageSchema = z.object({
+  homes: z.array(boardHomeSchema),
+  nextCursor: nextCursorSchema,
+  /** Both counts cover all pages. */
+  homeCount: countSchema,
+  likedCount: countSchema,
+});
+export type BoardHomePage = z.infer<typeof boardHomePageSchema>;
 
 export const collaborationParamsSchema = z.object({collaborationId: idSchema});
 const itemParamsSchema = collaborationParamsSchema.extend({itemId: idSchema});
@@ -193,7 +206,12 @@ export const boardEndpoints = {
     schema: {
       summary: 'List each listing on the board once, liked ones first',
       params: collaborationParamsSchema,
-      response: {200: z.object({homes: z.array(boardHomeSchema)})},
+      querystring: pageQuerySchema.extend({
+        listingIds: createCommaSeparatedSchema(
+          z.array(listingIdSchema).max(MAX_HOME_BATCH_SIZE),
+        ).optional(),
+      }),
+      response: {200: boardHomePageSchema},
     },
   },
 } as const satisfies Record<string, Endpoint>;

@@ -258,7 +258,7 @@ CREATE INDEX "activity_events_contact_idx" ON "activity_events" USING btree ("co
 CREATE UNIQUE INDEX "board_items_sequence_key" ON "board_items" USING btree ("collaboration_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "board_items_revision_idx" ON "board_items" USING btree ("collaboration_id","revision");--> statement-breakpoint
 CREATE INDEX "board_items_kind_idx" ON "board_items" USING btree ("collaboration_id","kind","sequence_number") WHERE "board_items"."kind" <> 'message';--> statement-breakpoint
-CREATE INDEX "board_items_listing_idx" ON "board_items" USING btree ("collaboration_id","listing_id") WHERE "board_items"."listing_id" is not null;--> statement-breakpoint
+CREATE INDEX "board_items_listing_idx" ON "board_items" USING btree ("collaboration_id","listing_id","sequence_number","reaction_value") WHERE "board_items"."listing_id" is not null;--> statement-breakpoint
 CREATE INDEX "board_items_share_idx" ON "board_items" USING btree ("collaboration_id","created_at","listing_id") WHERE "board_items"."kind" = 'listing';--> statement-breakpoint
 CREATE INDEX "board_items_media_idx" ON "board_items" USING btree ("media_key") WHERE "board_items"."media_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "collaborations_open_contact_key" ON "collaborations" USING btree ("contact_id") WHERE "collaborations"."deleted_at" is null;--> statement-breakpoint

@@ -1,7 +1,14 @@
-import {ensureMediaFile} from '@core/sync';
+import {createPagesOptions} from '@core/api';
+import {
+  createHomeListRequest,
+  ensureMediaFile,
+  NOTIFICATION_LIST_REQUEST,
+} from '@core/sync';
+import {endpoints} from '@porchnote/contracts';
 import {MEDIA_RETENTION_MS} from '@shared/constants/sync.config';
 import {expect, test} from 'vitest';
-import {deleteBoard, deleteItem} from '../support/boardActions';
+import {deleteBoard, deleteItem, postItem} from '../support/boardActions';
+import {createListing} from '../support/fixtures';
 import {postMedia} from '../support/mediaActions';
 import {startTestServer} from '../support/testServer';
 import {waitUntil} from './support/phone';
@@ -34,6 +41,30 @@ test('a board that is deleted while the app is closed leaves the disk', async ()
   await phone.launchApp();
 
   await expect.poll(() => phone.isOnDisk('Gate code 4711')).toBe(false);
+});
+
+test('a deleted note leaves the persisted home and notification lists', async () => {
+  const {board, phone} = await openClientBoard(server);
+  const {id: listingId} = await createListing(server);
+  const text = 'Gate code 4711';
+  const note = await postItem(board.agent, board, {
+    kind: 'note',
+    listingId,
+    text,
+  });
+  const {api, queryClient} = phone.sync;
+  for (const [endpoint, request] of [
+    [endpoints.listBoardHomes, createHomeListRequest(board.id)],
+    [endpoints.listNotifications, NOTIFICATION_LIST_REQUEST],
+  ]) {
+    await queryClient.infiniteQuery(createPagesOptions(api, endpoint, request));
+  }
+  await waitUntil(() => phone.isOnDisk('"state":"all"'));
+  await phone.restartApp();
+
+  await deleteItem(board.agent, note);
+
+  await expect.poll(() => phone.isOnDisk(text)).toBe(false);
 });
 
 test("a board beyond the list's loaded pages leaves the disk after a restart", async () => {

@@ -13,8 +13,22 @@ function shareListing(board, listingId) {
   return postItem(board.agent, board, {kind: 'listing', listingId});
 }
 
-async function listHomes({agent, params}) {
-  return (await agent.callEndpoint(endpoints.listBoardHomes, {params})).homes;
+function getHomePage({agent, params}, querystring = {}) {
+  return agent.callEndpoint(endpoints.listBoardHomes, {params, querystring});
+}
+
+async function listHomes(board, querystring) {
+  return (await getHomePage(board, querystring)).homes;
+}
+
+async function createBoardWithHomes() {
+  const board = await createBoard(server);
+  await shareListing(board, 'alder');
+  await insertFeedback(server, board, 'alder', 'like');
+  await shareListing(board, 'birch');
+  await shareListing(board, 'cedar');
+  await insertFeedback(server, board, 'dogwood', 'dislike');
+  return board;
 }
 
 test('a home is listed once, with its reaction and its notes in order', async () => {
@@ -33,17 +47,44 @@ test('a home is listed once, with its reaction and its notes in order', async ()
 });
 
 test('homes are ordered by reaction, then by latest mention', async () => {
-  const board = await createBoard(server);
-  await insertFeedback(server, board, 'alder', 'like');
-  await shareListing(board, 'birch');
-  await shareListing(board, 'cedar');
-  await insertFeedback(server, board, 'dogwood', 'dislike');
+  const board = await createBoardWithHomes();
 
   expect((await listHomes(board)).map(home => home.listingId)).toEqual([
     'alder',
     'cedar',
     'birch',
     'dogwood',
+  ]);
+});
+
+test('nextCursor continues after the last home of a page', async () => {
+  const board = await createBoardWithHomes();
+  const {nextCursor: cursor} = await getHomePage(board, {limit: 2});
+
+  expect(await getHomePage(board, {limit: 2, cursor})).toMatchObject({
+    homes: [{listingId: 'birch'}, {listingId: 'dogwood'}],
+    nextCursor: null,
+  });
+});
+
+test('the counts cover all pages', async () => {
+  const board = await createBoardWithHomes();
+
+  expect(await getHomePage(board, {limit: 1})).toMatchObject({
+    homes: [{listingId: 'alder'}],
+    homeCount: 4,
+    likedCount: 1,
+  });
+});
+
+test('listingIds selects homes with their reactions', async () => {
+  const board = await createBoardWithHomes();
+
+  expect(
+    await listHomes(board, {listingIds: ['dogwood', 'birch', 'unknown']}),
+  ).toMatchObject([
+    {listingId: 'birch', reactionValue: null},
+    {listingId: 'dogwood', reactionValue: 'dislike'},
   ]);
 });
 

@@ -9,7 +9,7 @@ export const DEFAULT_RESPONSES = {
     items: [],
     boardRevision: querystring.afterRevision,
   }),
-  listBoardHomes: {homes: []},
+  listBoardHomes: {homes: [], nextCursor: null, homeCount: 0, likedCount: 0},
   listBoardItems: {items: [], boardRevision: 0, hasMore: false},
   listCollaborations: {
     collaborations: [],

@@ -7,6 +7,7 @@ export {
   selectHasOlderItems,
 } from './board/boardsSlice';
 export {catchUpBoard, loadOlderItems} from './board/boardSync';
+export {createHomeListRequest} from './board/dependentData';
 export {sendDraft, updateDraft} from './board/drafts';
 export {selectDraft, selectHasDraftText, type Draft} from './board/draftsSlice';
 export {deleteItem, editItem, sendItem} from './board/itemCommands';

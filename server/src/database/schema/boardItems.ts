@@ -58,7 +58,12 @@ export const boardItems = pgTable(
       .on(table.collaborationId, table.kind, table.sequenceNumber)
       .where(sql`${table.kind} <> 'message'`),
     index('board_items_listing_idx')
-      .on(table.collaborationId, table.listingId)
+      .on(
+        table.collaborationId,
+        table.listingId,
+        table.sequenceNumber,
+        table.reactionValue,
+      )
       .where(isNotNull(table.listingId)),
     index('board_items_share_idx')
       .on(table.collaborationId, table.createdAt, table.listingId)

@@ -1,24 +1,76 @@
-import type {BoardHome} from '@porchnote/contracts';
-import {sql} from 'drizzle-orm';
+import type {BoardHome, BoardHomePage} from '@porchnote/contracts';
+import {inArray, isNotNull, sql} from 'drizzle-orm';
+import {z} from 'zod';
 import type {QueryExecutor} from '../../database/connection';
-import {BOARD_ITEM_JSON} from '../../database/schema';
-import {requireMembership} from '../collaborations/membership';
-import type {BoardRequest} from './queries';
+import {createPage, parseCursor} from '../../database/pagination';
+import {BOARD_ITEM_JSON, boardItems} from '../../database/schema';
+import {requireRow} from '../../errors';
+import {isOpenBoardOf} from '../collaborations/membership';
+import type {BoardRequest} from './snapshot';
 
-const LATEST_REACTION = sql`(array_agg(reaction_value order by sequence_number desc) filter (where kind = 'feedback'))[1]`;
+const SORT_KEY_SCHEMA = z.tuple([z.int32(), z.int32()]);
+
+interface HomesRequest extends BoardRequest {
+  cursor?: string;
+  limit: number;
+  listingIds?: string[];
+}
+
+type HomesRow = Pick<BoardHomePage, 'homeCount' | 'likedCount'> & {
+  entries: {home: BoardHome; sortKey: number[]}[];
+};
 
 /** Lists liked homes, then those without a reaction, then disliked ones; in each group, the latest mention comes first. */
 export async function listHomes(
   executor: QueryExecutor,
-  {userId, collaborationId}: BoardRequest,
-): Promise<BoardHome[]> {
-  await requireMembership(executor, userId, collaborationId);
-  const {rows} = await executor.execute<BoardHome>(sql`
-    select listing_id as "listingId", ${LATEST_REACTION} as "reactionValue",
-      coalesce(json_agg(${BOARD_ITEM_JSON} order by sequence_number) filter (where kind = 'note'), '[]') as notes
-    from board_items
-    where collaboration_id = ${collaborationId} and listing_id is not null
-    group by listing_id
-    order by array_position(array['like', null, 'dislike'], ${LATEST_REACTION}), max(sequence_number) desc`);
-  return rows;
+  {userId, collaborationId, cursor, limit, listingIds}: HomesRequest,
+): Promise<BoardHomePage> {
+  const sortKey = parseCursor(cursor, SORT_KEY_SCHEMA);
+  const isRequested = listingIds
+    ? inArray(boardItems.listingId, listingIds)
+    : isNotNull(boardItems.listingId);
+  // `homes` reads only board_items_listing_idx. A home has at most one undeleted feedback item.
+  const {rows} = await executor.execute<HomesRow>(sql`
+    with homes as (
+      select listing_id, max(sequence_number) as last_mention,
+        coalesce(max(case reaction_value when 'like' then 1 when 'dislike' then -1 end), 0) as score
+      from board_items
+      where collaboration_id = ${collaborationId} and ${isRequested}
+      group by listing_id
+    ), page as (
+      select * from homes
+      ${sortKey && sql`where (score, last_mention) < ${sortKey}`}
+      order by score desc, last_mention desc
+      limit ${limit + 1}
+    ), counts as (
+      select count(*)::integer as "homeCount", count(*) filter (where score = 1)::integer as "likedCount"
+      from homes
+    )
+    select counts.*, array_to_json(array(
+      select json_build_object(
+        'sortKey', array[score, last_mention],
+        'home', json_build_object(
+          'listingId', page.listing_id,
+          'reactionValue', case score when 1 then 'like' when -1 then 'dislike' end,
+          'notes', array(
+            select ${BOARD_ITEM_JSON} from board_items
+            where collaboration_id = ${collaborationId} and listing_id = page.listing_id and kind = 'note'
+            order by sequence_number
+          )
+        )
+      )
+      from page order by score desc, last_mention desc
+    )) as entries
+    from collaborations, counts
+    where collaborations.id = ${collaborationId} and ${isOpenBoardOf(userId)}`);
+  const {entries, ...counts} = requireRow(
+    rows[0],
+    `Collaboration ${collaborationId}`,
+  );
+  const page = createPage(entries, limit, entry => entry.sortKey);
+  return {
+    homes: page.rows.map(entry => entry.home),
+    nextCursor: page.nextCursor,
+    ...counts,
+  };
 }

@@ -82,8 +82,7 @@ export function registerBoardRoutes(
 
   api.route({
     ...endpoints.listBoardHomes,
-    handler: async ({session: {userId}, params}) => ({
-      homes: await listHomes(database, {userId, ...params}),
-    }),
+    handler: ({session: {userId}, params, query}) =>
+      listHomes(database, {userId, ...params, ...query}),
   });
 }

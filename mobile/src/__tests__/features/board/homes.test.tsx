@@ -27,6 +27,10 @@ const SEARCH_FIELDS = {
   savedSearchId: SAVED_SEARCH.id,
 };
 
+function buildHomePage(homes) {
+  return {homes, nextCursor: null, homeCount: homes.length, likedCount: 1};
+}
+
 function renderWithListings({responses, ...options}) {
   return renderBoard({
     ...options,
@@ -38,14 +42,27 @@ test("the agent's listing card shows the price, the status and the client's reac
   await renderWithListings({
     items: buildItems(LISTING_FIELDS),
     responses: {
-      listBoardHomes: {
-        homes: [{listingId: ALDER.id, reactionValue: 'like', notes: []}],
-      },
+      listBoardHomes: buildHomePage([
+        {listingId: ALDER.id, reactionValue: 'like', notes: []},
+      ]),
     },
   });
 
   await screen.findByText('Liked');
   expect(screen.getByTestId('itemRow')).toHaveTextContent(/\$500,000Active/);
+});
+
+test('a listing card shows the reaction to a home outside the first page of homes', async () => {
+  const home = {listingId: ALDER.id, reactionValue: 'dislike', notes: []};
+  await renderWithListings({
+    items: buildItems(LISTING_FIELDS),
+    responses: {
+      listBoardHomes: ({querystring: {listingIds}}) =>
+        buildHomePage(listingIds?.includes(ALDER.id) ? [home] : []),
+    },
+  });
+
+  expect(await screen.findByText('Disliked')).toBeOnTheScreen();
 });
 
 test('a reaction on a listing card names its board', async () => {
@@ -158,7 +175,7 @@ test('one tap on the board lists its homes with their reactions and notes', asyn
     },
     {listingId: ALDER.id, reactionValue: 'dislike', notes: []},
   ];
-  await renderWithListings({responses: {listBoardHomes: {homes}}});
+  await renderWithListings({responses: {listBoardHomes: buildHomePage(homes)}});
 
   await pressButton(/2 on this board · 1 liked/);
 

@@ -16,7 +16,6 @@ const RESPONSES = {
   getInvite: {agentName: 'Ann Agent'},
   joinInvite: COLLABORATION,
   getCollaboration: COLLABORATION,
-  listBoardHomes: {homes: []},
 };
 
 function openInviteLink(responses = {}) {

@@ -1,5 +1,11 @@
-import {invalidateEndpoint} from '@core/api';
-import {endpoints, type BoardItem} from '@porchnote/contracts';
+import {createPagesOptions, invalidateEndpoint} from '@core/api';
+import {
+  endpoints,
+  type BoardItem,
+  type Endpoint,
+  type EndpointRequest,
+} from '@porchnote/contracts';
+import {NOTIFICATION_LIST_REQUEST} from '../notifications/notificationSync';
 import {refreshReactions} from '../reactions/reactionSync';
 import {deleteMediaFiles} from '../storage/mediaFiles';
 import type {SyncContext} from '../syncContext';
@@ -20,6 +26,24 @@ export function deleteObsoleteMedia(
     sync,
     loadedItems.filter(item => deletedIds.has(item.id)),
   ).catch(sync.reportError);
+}
+
+export function createHomeListRequest(
+  collaborationId: string,
+): EndpointRequest<typeof endpoints.listBoardHomes> {
+  return {params: {collaborationId}, querystring: {}};
+}
+
+/** Unlike an invalidation, it also replaces persisted pages that no screen observes. */
+async function refetchCachedPages<E extends Endpoint>(
+  {api, queryClient}: SyncContext,
+  endpoint: E,
+  request: EndpointRequest<E>,
+): Promise<void> {
+  const options = createPagesOptions(api, endpoint, request);
+  if (queryClient.getQueryData(options.queryKey)) {
+    await queryClient.infiniteQuery({...options, staleTime: 0});
+  }
 }
 
 /** Refetches the server data that is derived from `changedItems`. */
@@ -47,5 +71,21 @@ export function refreshDependentData(
   }
   if (kinds.has('feedback')) {
     refreshReactions(sync).catch(sync.reportError);
+  }
+
+  const deletedItems = changedItems.filter(item => item.deletedAt);
+  if (deletedItems.some(item => item.kind === 'note')) {
+    refetchCachedPages(
+      sync,
+      endpoints.listBoardHomes,
+      createHomeListRequest(collaborationId),
+    ).catch(sync.reportError);
+  }
+  if (deletedItems.some(item => item.authorId !== sync.userId)) {
+    refetchCachedPages(
+      sync,
+      endpoints.listNotifications,
+      NOTIFICATION_LIST_REQUEST,
+    ).catch(sync.reportError);
   }
 }

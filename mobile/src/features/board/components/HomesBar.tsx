@@ -13,7 +13,7 @@ interface HomesBarProps {
 export function HomesBar({collaborationId}: HomesBarProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const homes = useBoardHomes(collaborationId).data?.homes;
+  const page = useBoardHomes(collaborationId).data?.pages[0];
   return (
     <Touchable
       style={styles.bar}
@@ -29,11 +29,10 @@ export function HomesBar({collaborationId}: HomesBarProps): ReactNode {
         color="textMuted"
         numberOfLines={1}
         style={styles.summary}>
-        {homes &&
+        {page &&
           t('board.homes.summary', {
-            count: homes.length,
-            likedCount: homes.filter(home => home.reactionValue === 'like')
-              .length,
+            count: page.homeCount,
+            likedCount: page.likedCount,
           })}
       </ThemedText>
       <Glyph name="chevron-right" size={20} />

@@ -5,6 +5,7 @@ import {space} from '@shared/constants/theme.config';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useOpenBoardListing} from '../../hooks/useOpenBoardListing';
+import {usePostedReaction} from '../../hooks/usePostedReaction';
 import {describeMissingListing} from '../../utils/describeMissingListing';
 import {HomeReaction} from './HomeReaction';
 import {ItemTouchable} from './ItemTouchable';
@@ -21,6 +22,7 @@ export function ListingContent({
   const query = useListing(listingId);
   const listing = query.data;
   const openListing = useOpenBoardListing(item.collaborationId, listingId);
+  const postedValue = usePostedReaction(item.collaborationId, listingId);
 
   return (
     <View>
@@ -47,6 +49,7 @@ export function ListingContent({
           <HomeReaction
             collaborationId={item.collaborationId}
             listingId={listingId}
+            postedValue={postedValue}
           />
         </View>
       )}

@@ -21,7 +21,9 @@ export function HomeList({collaborationId}: HomeListProps): ReactNode {
     <QueryList
       query={query}
       items={
-        query.data?.homes.map(home => ({...home, id: home.listingId})) ?? []
+        query.data?.pages
+          .flatMap(page => page.homes)
+          .map(home => ({...home, id: home.listingId})) ?? []
       }
       emptyStatus={{
         icon: 'home-heart',
