@@ -1,6 +1,11 @@
 import {selectLocalReadCursors} from '@core/sync';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {BOARD_ID, buildBoardItem, buildErrorResponse} from '../../support';
+import {
+  AGENT_ID,
+  BOARD_ID,
+  buildBoardItem,
+  buildErrorResponse,
+} from '../../support';
 import {
   buildMessages,
   installFakeTimeouts,
@@ -41,6 +46,71 @@ test.each([
     ).toBeOnTheScreen();
   },
 );
+
+test('a board opens at an unread item that precedes a page of own items', async () => {
+  const app = await renderBoard({
+    items: buildMessages(100).map(item =>
+      item.sequenceNumber > 21 ? {...item, authorId: AGENT_ID} : item,
+    ),
+    collaboration: {lastReadSequenceNumber: 20, unreadCount: 1},
+  });
+
+  await waitForReadCursor(app, 28);
+
+  expect(screen.getByText('New messages')).toBeOnTheScreen();
+});
+
+test('with more than 1,000 unread items, the divider says that more are above', async () => {
+  const app = await renderBoard({
+    items: buildMessages(1100),
+    collaboration: {lastReadSequenceNumber: 0},
+  });
+
+  await waitForReadCursor(app, 108);
+
+  expect(screen.getByText('More new messages above')).toBeOnTheScreen();
+});
+
+describe('when the page with the first unread item fails to load', () => {
+  const items = buildMessages(100);
+  let app;
+
+  beforeEach(async () => {
+    app = await renderBoard({
+      items,
+      collaboration: {lastReadSequenceNumber: 20},
+      responses: {
+        listBoardItems: ({querystring}) =>
+          querystring.beforeSequenceNumber
+            ? buildErrorResponse('unavailable')
+            : {items: items.slice(50), boardRevision: 100, hasMore: true},
+      },
+    });
+    await screen.findByText(/Couldn’t load all new messages/);
+  });
+
+  test('the divider says that more unread items are above', () => {
+    expect(screen.getByText('More new messages above')).toBeOnTheScreen();
+  });
+
+  test('reading starts at that item after a reconnect', async () => {
+    await app.setOnline(false);
+    installFakeTimeouts();
+    act(() => app.device.lifecycle.setActive(false));
+    act(() => app.device.lifecycle.setActive(true));
+    act(() => jest.advanceTimersByTime(1000));
+    jest.useRealTimers();
+    app.server.responses.listBoardItems = {
+      items: items.slice(0, 50),
+      boardRevision: 100,
+      hasMore: false,
+    };
+
+    await app.setOnline(true);
+
+    await waitForReadCursor(app, 28);
+  });
+});
 
 test('an item from the catch-up after a cached open gets the divider', async () => {
   const app = await renderBoard({items: buildMessages(1)});

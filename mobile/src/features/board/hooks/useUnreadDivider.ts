@@ -5,6 +5,8 @@ import type {UnreadItems} from './useUnreadItems';
 interface UnreadDivider {
   /** The item below the divider. */
   sequenceNumber?: number;
+  /** True if that item is not the first unread one. */
+  isTruncated?: boolean;
   /** Changes when the divider moves into an older page, where the list has to start again. */
   listKey: number;
 }
@@ -27,7 +29,11 @@ async function fetchLastSequenceNumber(
  */
 export function useUnreadDivider(
   collaborationId: string,
-  {firstUnreadSequenceNumber: sequenceNumber, unreadCount}: UnreadItems,
+  {
+    firstUnreadSequenceNumber: sequenceNumber,
+    unreadCount,
+    isTruncated,
+  }: UnreadItems,
   isBoardVisible: boolean,
 ): UnreadDivider {
   const sync = useSync();
@@ -50,9 +56,13 @@ export function useUnreadDivider(
       !isBoardVisible ||
       unreadCount > 1;
     if (previousSequenceNumber === undefined && wasMissed) {
-      setDivider({...divider, sequenceNumber: firstUnread});
+      setDivider({...divider, sequenceNumber: firstUnread, isTruncated});
     } else if (firstUnread < (previousSequenceNumber ?? 0)) {
-      setDivider({sequenceNumber: firstUnread, listKey: firstUnread});
+      setDivider({
+        sequenceNumber: firstUnread,
+        isTruncated,
+        listKey: firstUnread,
+      });
     }
   }
 

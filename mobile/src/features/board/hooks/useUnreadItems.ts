@@ -5,6 +5,7 @@ import {
   useSync,
   type SyncState,
 } from '@core/sync';
+import type {Collaboration} from '@porchnote/contracts';
 import {BOARD_PAGE_SIZE} from '@shared/constants/sync.config';
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
@@ -17,14 +18,16 @@ const MAX_PAGE_SIZE = 200;
 export interface UnreadItems {
   unreadCount: number;
   firstUnreadSequenceNumber: number | undefined;
-  /** False while an earlier unread item may still be loaded. Advancing the read cursor would skip it. */
+  /** False until the earlier unread items are loaded. Advancing the read cursor would skip them. */
   isComplete: boolean;
+  /** True if MAX_UNREAD_RANGE excludes items after the read cursor. */
+  isTruncated: boolean;
 }
 
 /** Finds the unread items, and extends the loaded range back to the read cursor. */
 export function useUnreadItems(
   collaborationId: string,
-  serverReadCursor: number | undefined,
+  collaboration: Collaboration | undefined,
 ): UnreadItems {
   const sync = useSync();
   const items =
@@ -33,34 +36,41 @@ export function useUnreadItems(
   const localReadCursor = useSelector(selectLocalReadCursors)[collaborationId];
   const lastSequenceNumber = items.at(-1)?.sequenceNumber ?? 0;
   const readCursor = Math.max(
-    serverReadCursor ?? lastSequenceNumber,
+    collaboration?.lastReadSequenceNumber ?? lastSequenceNumber,
     localReadCursor ?? 0,
+  );
+  const lowerBound = Math.max(
+    readCursor,
     lastSequenceNumber - MAX_UNREAD_RANGE,
   );
   const unreadItems = items.filter(
     item =>
-      item.sequenceNumber > readCursor &&
+      item.sequenceNumber > lowerBound &&
       item.authorId !== sync.userId &&
       !item.deletedAt,
   );
 
-  const {mutate: loadPage, isError} = useMutation({
+  const {mutate: loadPage} = useMutation({
     mutationFn: (limit: number) => loadOlderItems(sync, collaborationId, limit),
   });
-  const missingCount =
-    unreadItems.length > 0
-      ? Math.max(0, lastSequenceNumber - items.length - readCursor)
-      : 0;
+  // The user's own items, such as reactions made in the Feed, can fill the loaded range.
+  const hasUnreadItems =
+    unreadItems.length > 0 || (collaboration?.unreadCount ?? 0) > 0;
+  const missingCount = hasUnreadItems
+    ? Math.max(0, lastSequenceNumber - items.length - lowerBound)
+    : 0;
   useEffect(() => {
     if (missingCount > 0) {
-      loadPage(Math.min(missingCount + BOARD_PAGE_SIZE, MAX_PAGE_SIZE));
+      const limit = Math.min(missingCount + BOARD_PAGE_SIZE, MAX_PAGE_SIZE);
+      loadPage(limit);
+      return sync.socket.on('connect', () => loadPage(limit));
     }
-  }, [missingCount, loadPage]);
+  }, [missingCount, loadPage, sync]);
 
   return {
     unreadCount: unreadItems.length,
     firstUnreadSequenceNumber: unreadItems[0]?.sequenceNumber,
-    isComplete:
-      serverReadCursor !== undefined && (missingCount === 0 || isError),
+    isComplete: collaboration !== undefined && missingCount === 0,
+    isTruncated: lowerBound > readCursor,
   };
 }

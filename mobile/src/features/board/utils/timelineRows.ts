@@ -6,7 +6,7 @@ const MAX_GROUP_GAP_MINUTES = 5;
 
 export type TimelineRow = {key: string} & (
   | {type: 'day'; timestamp: string}
-  | {type: 'unreadDivider'}
+  | {type: 'unreadDivider'; hasUnreadAbove: boolean}
   | {type: 'feedback'; items: TimelineItem[]}
   | {type: 'item'; item: TimelineItem; isGroupEnd: boolean}
 );
@@ -14,6 +14,7 @@ export type TimelineRow = {key: string} & (
 interface RowOptions {
   hasOlderItems: boolean;
   dividerSequenceNumber?: number;
+  hasUnreadAbove?: boolean;
 }
 
 function getDayStart(item: TimelineItem): number {
@@ -50,7 +51,7 @@ function appendItem(rows: TimelineRow[], item: TimelineItem): void {
  */
 export function buildTimelineRows(
   items: TimelineItem[],
-  {hasOlderItems, dividerSequenceNumber}: RowOptions,
+  {hasOlderItems, dividerSequenceNumber, hasUnreadAbove = false}: RowOptions,
 ): TimelineRow[] {
   const rows: TimelineRow[] = [];
   let currentDayStart = hasOlderItems && items[0] ? getDayStart(items[0]) : 0;
@@ -69,7 +70,11 @@ export function buildTimelineRows(
       });
     }
     if (item.sequenceNumber === dividerSequenceNumber) {
-      rows.push({type: 'unreadDivider', key: `unreadDivider/${item.id}`});
+      rows.push({
+        type: 'unreadDivider',
+        key: `unreadDivider/${item.id}`,
+        hasUnreadAbove,
+      });
     }
     appendItem(rows, item);
   }

@@ -9,6 +9,8 @@ export const board = {
   },
   call: 'Call {{name}}',
   callFailed: 'This device can’t make calls. The number is {{phone}}.',
+  options: 'Board options',
+  mutedStatus: '{{status}} · Muted',
   mute: 'Mute this board',
   unmute: 'Unmute this board',
   muted: 'Muted. This board won’t notify you.',
@@ -25,7 +27,9 @@ export const board = {
 
   timeline: {
     loadOlderFailed: 'Couldn’t load earlier messages · Retry',
+    loadUnreadFailed: 'Couldn’t load all new messages · Retry',
     unreadDivider: 'New messages',
+    unreadAbove: 'More new messages above',
     jumpToNewest: 'Jump to newest, {{count}} unread',
     jumpToNewest_zero: 'Jump to newest',
   },

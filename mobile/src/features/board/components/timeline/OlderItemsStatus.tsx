@@ -10,6 +10,10 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import type {OlderItems} from '../../hooks/useOlderItems';
 
+interface OlderItemsStatusProps extends OlderItems {
+  hasUnreadAbove: boolean;
+}
+
 /**
  * Floats over the list. The space of a list header would go to an older row that is not measured yet,
  * and FlashList would then anchor the scroll position to that row.
@@ -18,7 +22,8 @@ export function OlderItemsStatus({
   isPending,
   isError,
   loadOlderPage,
-}: OlderItems): ReactNode {
+  hasUnreadAbove,
+}: OlderItemsStatusProps): ReactNode {
   const {t} = useTranslation();
   if (isPending) {
     return (
@@ -33,7 +38,11 @@ export function OlderItemsStatus({
     isError && (
       <Touchable style={styles.floating} onPress={loadOlderPage}>
         <ThemedText variant="label" color="primary" style={styles.label}>
-          {t('board.timeline.loadOlderFailed')}
+          {t(
+            hasUnreadAbove
+              ? 'board.timeline.loadUnreadFailed'
+              : 'board.timeline.loadOlderFailed',
+          )}
         </ThemedText>
       </Touchable>
     )

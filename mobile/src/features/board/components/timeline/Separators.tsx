@@ -24,13 +24,27 @@ export const DaySeparator = memo(function DaySeparatorView({
   );
 });
 
-export const UnreadDivider = memo(function UnreadDividerView(): ReactNode {
+interface UnreadDividerProps {
+  hasUnreadAbove: boolean;
+}
+
+export const UnreadDivider = memo(function UnreadDividerView({
+  hasUnreadAbove,
+}: UnreadDividerProps): ReactNode {
   const {t} = useTranslation();
   return (
     <View style={styles.divider}>
       <View style={styles.line} />
-      <ThemedText role="heading" variant="tag" color="primary">
-        {t('board.timeline.unreadDivider')}
+      <ThemedText
+        role="heading"
+        variant="tag"
+        color="primary"
+        style={styles.label}>
+        {t(
+          hasUnreadAbove
+            ? 'board.timeline.unreadAbove'
+            : 'board.timeline.unreadDivider',
+        )}
       </ThemedText>
       <View style={styles.line} />
     </View>
@@ -45,5 +59,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
   },
+  label: {flexShrink: 1, textAlign: 'center'},
   line: {flex: 1, height: 1, opacity: 0.35, backgroundColor: palette.primary},
 });

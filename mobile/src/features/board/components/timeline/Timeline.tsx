@@ -1,4 +1,4 @@
-import {IconButton} from '@shared/components';
+import {CountBadge, IconButton} from '@shared/components';
 import {
   boxShadow,
   palette,
@@ -8,7 +8,7 @@ import {
 import {FlashList, type ViewToken} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   KeyboardChatScrollView,
   KeyboardStickyView,
@@ -83,7 +83,12 @@ export function Timeline({
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {!timeline.isAtEnd && <OlderItemsStatus {...olderItems} />}
+      {!timeline.isAtEnd && (
+        <OlderItemsStatus
+          {...olderItems}
+          hasUnreadAbove={timeline.hasUnreadAbove}
+        />
+      )}
       {!timeline.isAtEnd && (
         <KeyboardStickyView
           offset={{opened: insets.bottom}}
@@ -93,10 +98,12 @@ export function Timeline({
             label={t('board.timeline.jumpToNewest', {
               count: timeline.unreadCount,
             })}
-            badgeCount={timeline.unreadCount}
             style={styles.jumpButton}
             onPress={timeline.scrollToNewest}
           />
+          <View aria-hidden style={styles.badge}>
+            <CountBadge count={timeline.unreadCount} />
+          </View>
         </KeyboardStickyView>
       )}
     </>
@@ -105,6 +112,12 @@ export function Timeline({
 
 const styles = StyleSheet.create({
   jumpButtonPosition: {position: 'absolute', right: space.md, bottom: space.sm},
+  badge: {
+    position: 'absolute',
+    top: -space.sm,
+    alignSelf: 'center',
+    pointerEvents: 'none',
+  },
   jumpButton: {
     width: 48,
     height: 48,

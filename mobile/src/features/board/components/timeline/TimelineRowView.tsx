@@ -21,7 +21,7 @@ function renderRowContent(
     case 'day':
       return <DaySeparator timestamp={row.timestamp} />;
     case 'unreadDivider':
-      return <UnreadDivider />;
+      return <UnreadDivider hasUnreadAbove={row.hasUnreadAbove} />;
     case 'feedback':
       return <FeedbackRow items={row.items} />;
     case 'item':
