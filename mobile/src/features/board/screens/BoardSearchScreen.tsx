@@ -10,7 +10,9 @@ import {useDebouncedValue} from '@shared/hooks/useDebouncedValue';
 import type {ScreenProps} from '@shared/types/navigation';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {HomeList} from '../components/search/HomeList';
 import {ItemResults} from '../components/search/ItemResults';
 
@@ -35,6 +37,11 @@ export function BoardSearchScreen({
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim()) || undefined;
   const isHomes = filter === 'homes';
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const paddingBottom = Math.max(
+    0,
+    keyboardHeight - useSafeAreaInsets().bottom,
+  );
 
   // The list of homes takes no query, so typing leaves it and choosing it clears the field.
   function changeText(newText: string): void {
@@ -90,12 +97,13 @@ export function BoardSearchScreen({
           />
         ))}
       </ChipBar>
-      {renderResults()}
+      <View style={[styles.results, {paddingBottom}]}>{renderResults()}</View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  results: {flex: 1},
   field: {
     marginHorizontal: space.lg,
     marginTop: space.md,
