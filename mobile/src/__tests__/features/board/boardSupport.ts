@@ -115,7 +115,7 @@ export async function sendMessage(text) {
   await pressButton('Send');
 }
 
-async function chooseSheetAction(name) {
+export async function chooseSheetAction(name) {
   await pressButton(name);
   // Jest's Modal lacks the iOS event on which a sheet runs its action.
   for (const modal of screen.UNSAFE_getAllByType(Modal)) {

@@ -6,6 +6,7 @@ import {
   createTestDevice,
 } from '../../support';
 import {
+  chooseSheetAction,
   expectRequestBodies,
   installFakeTimeouts,
   pressButton,
@@ -42,13 +43,25 @@ test('there is no call button without a number', async () => {
   expect(screen.queryByLabelText('Call Carl Client')).toBeNull();
 });
 
+async function muteBoard() {
+  await pressButton('Board options');
+  await chooseSheetAction('Mute this board');
+}
+
+test('the header shows that a board is muted', async () => {
+  await renderBoard({collaboration: {isMuted: true}});
+
+  expect(await screen.findByText('Connected · Muted')).toBeOnTheScreen();
+});
+
 test('mute shows before the server answers', async () => {
   const {server} = await renderBoard();
   server.holdResponses('setBoardMuted');
 
-  await pressButton('Mute this board');
+  await muteBoard();
 
-  expect(await screen.findByLabelText('Unmute this board')).toBeOnTheScreen();
+  await pressButton('Board options');
+  expect(await screen.findByText('Unmute this board')).toBeOnTheScreen();
   await expectRequestBodies(server, 'setBoardMuted', [{isMuted: true}]);
 });
 
@@ -57,10 +70,11 @@ test('a failed mute is reverted with an error', async () => {
     responses: {setBoardMuted: buildErrorResponse('unavailable')},
   });
 
-  await pressButton('Mute this board');
+  await muteBoard();
 
   await screen.findByText(/briefly unavailable/);
-  expect(await screen.findByLabelText('Mute this board')).toBeOnTheScreen();
+  await pressButton('Board options');
+  expect(await screen.findByText('Mute this board')).toBeOnTheScreen();
 });
 
 test('a note says that an invited client has not joined', async () => {

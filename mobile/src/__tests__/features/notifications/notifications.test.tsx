@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {screen, waitFor} from '@testing-library/react-native';
 import {
   BOARD_ID,
@@ -11,6 +12,7 @@ import {
   pressControl,
   renderApp,
 } from '../../support';
+import {renderBoard} from '../board/boardSupport';
 
 const listing = buildListing({description: 'A porch that faces west.'});
 const listingAlert = buildNotification({
@@ -76,7 +78,6 @@ test('a tap that launches the app opens its board', async () => {
     device,
     responses: {
       getCollaboration: buildCollaboration(),
-      listBoardHomes: {homes: []},
       listBoardItems: {
         items: [buildBoardItem({text: 'Offer by 5?'})],
         boardRevision: 1,
@@ -86,4 +87,23 @@ test('a tap that launches the app opens its board', async () => {
   });
 
   expect(await screen.findByText('Offer by 5?')).toBeOnTheScreen();
+});
+
+test('opening a board marks only its own join notification as read', async () => {
+  const notifications = [randomUUID(), BOARD_ID].map(refId =>
+    buildNotification({id: randomUUID(), type: 'invite_joined', refId}),
+  );
+
+  const {server} = await renderBoard({
+    responses: {
+      listNotifications: {notifications, nextCursor: null},
+      markNotificationRead: null,
+    },
+  });
+
+  await waitFor(() =>
+    expect(server.getRequests('markNotificationRead')).toEqual([
+      {params: {notificationId: notifications[1].id}},
+    ]),
+  );
 });

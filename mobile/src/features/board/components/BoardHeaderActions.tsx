@@ -1,9 +1,10 @@
 import {useDevice} from '@core/device';
 import type {Collaboration} from '@porchnote/contracts';
 import {useNavigation} from '@react-navigation/native';
-import {IconButton, useToast} from '@shared/components';
-import type {ReactNode} from 'react';
+import {ActionSheet, IconButton, useToast} from '@shared/components';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useMute} from '../hooks/useMute';
 
 interface BoardHeaderActionsProps {
@@ -19,6 +20,12 @@ export function BoardHeaderActions({
   const {showToast} = useToast();
   const {isMuted, toggleMute} = useMute(collaboration);
   const {name, phone} = collaboration.otherMember;
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setIsMenuVisible(true);
+  }
 
   return (
     <>
@@ -43,9 +50,21 @@ export function BoardHeaderActions({
         }
       />
       <IconButton
-        icon={isMuted ? 'bell-off' : 'bell-outline'}
-        label={t(isMuted ? 'board.unmute' : 'board.mute')}
-        onPress={toggleMute}
+        icon="dots-vertical"
+        label={t('board.options')}
+        onPress={openMenu}
+      />
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title={name}
+        actions={[
+          {
+            label: t(isMuted ? 'board.unmute' : 'board.mute'),
+            icon: isMuted ? 'bell-ring-outline' : 'bell-off-outline',
+            onPress: toggleMute,
+          },
+        ]}
+        onClose={() => setIsMenuVisible(false)}
       />
     </>
   );

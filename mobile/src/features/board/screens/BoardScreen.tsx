@@ -4,6 +4,7 @@ import {
   type SyncState,
 } from '@core/sync';
 import {useCollaboration} from '@features/collaborations';
+import {useMarkJoinNotificationRead} from '@features/notifications';
 import {Screen, StatusView} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import type {ReactNode} from 'react';
@@ -35,6 +36,7 @@ export function BoardScreen({
     ),
   );
   useOpenBoard(collaborationId);
+  useMarkJoinNotificationRead(collaborationId);
 
   if (isDeleted) {
     const unsentAction = {
@@ -55,7 +57,12 @@ export function BoardScreen({
   return (
     <Screen
       title={title}
-      subtitle={<BoardStatus collaborationId={collaborationId} />}
+      subtitle={
+        <BoardStatus
+          collaborationId={collaborationId}
+          isMuted={collaboration?.isMuted ?? false}
+        />
+      }
       headerActions={
         collaboration && <BoardHeaderActions collaboration={collaboration} />
       }

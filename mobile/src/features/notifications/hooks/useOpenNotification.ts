@@ -1,9 +1,10 @@
 import {useDevice} from '@core/device';
-import {refreshNotifications, useSync, type SyncContext} from '@core/sync';
-import {endpoints, type PushMessage} from '@porchnote/contracts';
+import {useSync} from '@core/sync';
+import type {PushMessage} from '@porchnote/contracts';
 import {usePendingDestination} from '@shared/hooks/usePendingDestination';
 import type {Destination} from '@shared/types/navigation';
 import {useCallback, useEffect} from 'react';
+import {markNotificationRead} from '../services/markNotificationRead';
 
 function getDestination({refType, refId}: PushMessage): Destination {
   switch (refType) {
@@ -14,16 +15,6 @@ function getDestination({refType, refId}: PushMessage): Destination {
     case 'saved_search':
       return {name: 'SearchResults', params: {savedSearchId: refId}};
   }
-}
-
-async function markNotificationRead(
-  sync: SyncContext,
-  notificationId: string,
-): Promise<void> {
-  await sync.api.callEndpoint(endpoints.markNotificationRead, {
-    params: {notificationId},
-  });
-  await refreshNotifications(sync);
 }
 
 export function useOpenNotification(): (message: PushMessage) => void {
