@@ -9,17 +9,14 @@ export {
 export {catchUpBoard, loadOlderItems} from './board/boardSync';
 export {createHomeListRequest} from './board/dependentData';
 export {sendDraft, updateDraft} from './board/drafts';
-export {selectDraft, selectHasDraftText, type Draft} from './board/draftsSlice';
+export {selectDraft, selectHasDraftText} from './board/draftsSlice';
 export {deleteItem, editItem, sendItem} from './board/itemCommands';
 export {selectTimeline, type TimelineItem} from './board/timeline';
 export {
   COLLABORATION_LIST_REQUEST,
   refreshCollaborations,
 } from './collaborationList';
-export {
-  selectConnectionState,
-  type ConnectionState,
-} from './connection/connectionSlice';
+export {selectConnectionState} from './connection/connectionSlice';
 export {
   createSyncSocket,
   type SocketEvents,

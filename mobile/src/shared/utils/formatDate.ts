@@ -6,7 +6,7 @@ import {i18n} from '../i18n';
 
 const DAYS_PER_WEEK = 7;
 
-export function formatTime(timestamp: string): string {
+export function formatTimeOfDay(timestamp: string): string {
   return format(timestamp, 'h:mm a');
 }
 
@@ -28,6 +28,6 @@ export function formatDay(timestamp: string, today: number): string {
 /** The time for today, otherwise the day. */
 export function formatTimeOrDay(timestamp: string, today: number): string {
   return differenceInCalendarDays(today, timestamp) === 0
-    ? formatTime(timestamp)
+    ? formatTimeOfDay(timestamp)
     : formatDay(timestamp, today);
 }

@@ -167,7 +167,7 @@ describe('replies', () => {
     ]);
   });
 
-  test('an original outside the loaded range opens among read-only neighbours', async () => {
+  test('an original outside the loaded range opens among read-only neighbors', async () => {
     const items = buildMessages(200);
     items[199].replyToItemId = items[39].id;
     await renderBoard({items, responses: {getBoardItem: items[39]}});

@@ -9,7 +9,7 @@ import {selectItemEntries} from '../queue/queueSlice';
 import {appendEntry, removeEntries} from '../queue/queueStorage';
 import type {SyncContext} from '../syncContext';
 
-export interface ItemReference {
+interface ItemReference {
   collaborationId: string;
   itemId: string;
 }

@@ -8,7 +8,7 @@ const HIGHLIGHT_DURATION_MS = 2000;
 
 export interface ItemReveal {
   highlightedSequenceNumber: number | undefined;
-  /** Scrolls to a loaded item, and opens any other among its neighbours. */
+  /** Scrolls to a loaded item, and opens any other among its neighbors. */
   revealItem: (sequenceNumber: number) => void;
 }
 

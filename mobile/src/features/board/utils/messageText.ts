@@ -4,7 +4,7 @@ const SAFE_URL_PATTERN = /^(https?|mailto):/i;
 // The Hebrew, Arabic, Syriac, Thaana and N'Ko blocks, with their presentation forms.
 const RIGHT_TO_LEFT_LETTER = /[\u05D0-\u08C9\uFB1D-\uFDFB\uFE70-\uFEFC]/;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Null for plain text, and for a link whose scheme is not safe to open. */
   url: string | null;

@@ -2,7 +2,7 @@ import type {ActivityEvent} from '@porchnote/contracts';
 import {useNavigation} from '@react-navigation/native';
 import {Avatar, Glyph, ThemedText, Touchable} from '@shared/components';
 import {space} from '@shared/constants/theme.config';
-import {formatDay, formatTime} from '@shared/utils/formatDate';
+import {formatDay, formatTimeOfDay} from '@shared/utils/formatDate';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -44,7 +44,7 @@ export function ActivityRow({
           {t('contacts.activity.details', {
             platform: t(`contacts.activity.platform.${platform}`),
             day: formatDay(at, today),
-            time: formatTime(at),
+            time: formatTimeOfDay(at),
           })}
         </ThemedText>
       </View>

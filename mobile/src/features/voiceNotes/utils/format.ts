@@ -1,5 +1,5 @@
 import {i18n} from '@shared/i18n';
-import {formatDay, formatTime} from '@shared/utils/formatDate';
+import {formatDay, formatTimeOfDay} from '@shared/utils/formatDate';
 
 /** Formats whole seconds as m:ss. */
 export function formatDuration(seconds: number): string {
@@ -9,6 +9,6 @@ export function formatDuration(seconds: number): string {
 export function formatRecordingTime(timestamp: string, today: number): string {
   return i18n.t('voiceNotes.recordedAt', {
     day: formatDay(timestamp, today),
-    time: formatTime(timestamp),
+    time: formatTimeOfDay(timestamp),
   });
 }

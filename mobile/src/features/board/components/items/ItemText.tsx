@@ -2,7 +2,7 @@ import {useDevice} from '@core/device';
 import type {TimelineItem} from '@core/sync';
 import {ThemedText, useToast} from '@shared/components';
 import {palette, space} from '@shared/constants/theme.config';
-import {formatTime} from '@shared/utils/formatDate';
+import {formatTimeOfDay} from '@shared/utils/formatDate';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text} from 'react-native';
@@ -36,7 +36,7 @@ export function ItemText({item, text, isOnPrimary}: ItemTextProps): ReactNode {
       aria-label={t('board.item.label', {
         author,
         text,
-        time: formatTime(item.createdAt),
+        time: formatTimeOfDay(item.createdAt),
       })}
       nestedActions={segments.flatMap(({text: link, url}) =>
         url

@@ -1,7 +1,7 @@
 import type {TimelineItem} from '@core/sync';
 import {Glyph, ThemedText} from '@shared/components';
 import {space} from '@shared/constants/theme.config';
-import {formatTime} from '@shared/utils/formatDate';
+import {formatTimeOfDay} from '@shared/utils/formatDate';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -29,7 +29,7 @@ export function ItemFooter({item, isOwn, isRead}: ItemFooterProps): ReactNode {
   return (
     <View style={styles.footer}>
       <ThemedText variant="caption" color="textMuted">
-        {formatTime(item.createdAt)}
+        {formatTimeOfDay(item.createdAt)}
         {item.editedAt && !item.deletedAt && ` · ${t('board.item.edited')}`}
       </ThemedText>
       {hasDeliveryState && (
