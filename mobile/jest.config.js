@@ -1,5 +1,7 @@
 module.exports = {
   preset: '@react-native/jest-preset',
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   testMatch: ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['<rootDir>/src/__tests__/support/libraryMocks.ts'],
