@@ -1,18 +1,21 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
-import {answerWithHtml, dropRequest, dropResponse} from '../support/faultProxy';
+import {
+  answerWithHtml,
+  delayRequest,
+  delayResponse,
+  dropRequest,
+  dropResponse,
+} from '../support/faultProxy';
 
 const PHONE_COUNT = 3;
-const FAULT_DELAY_MS = 150;
 const FAULT_SCHEDULE_LENGTH = 1000;
 
 export const NETWORK_FAULTS = {
   dropRequest,
   dropResponse,
   captivePortal: answerWithHtml(200),
-  delayRequest: forwardRequest => sleep(FAULT_DELAY_MS).then(forwardRequest),
-  delayResponse: async forwardRequest =>
-    sleep(FAULT_DELAY_MS, await forwardRequest()),
+  delayRequest,
+  delayResponse,
 };
 
 function createWeightedChoice(weights) {

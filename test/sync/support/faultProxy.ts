@@ -3,11 +3,14 @@ import http from 'node:http';
 import net from 'node:net';
 import {buffer} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {
   API_PREFIX,
   endpoints,
   STATUS_BY_ERROR_CODE,
 } from '@porchnote/contracts';
+
+const FAULT_DELAY_MS = 150;
 
 // A fault receives `forwardRequest` and returns the response for the app. If it throws, the connection is reset.
 
@@ -18,6 +21,14 @@ export function dropRequest() {
 export async function dropResponse(forwardRequest) {
   await forwardRequest();
   throw new Error('The proxy dropped the response');
+}
+
+export function delayRequest(forwardRequest) {
+  return sleep(FAULT_DELAY_MS).then(forwardRequest);
+}
+
+export async function delayResponse(forwardRequest) {
+  return sleep(FAULT_DELAY_MS, await forwardRequest());
 }
 
 export function answerWithHtml(statusCode) {

@@ -39,6 +39,18 @@ export function createSyncSocket(
     reconnection: false,
   });
 
+  // A WebSocket that breaks in the middle of the upgrade leaves polling paused until the ping timeout.
+  socket.io.on('open', () => {
+    const {engine} = socket.io;
+    engine.once('upgrading', () =>
+      engine.once('upgradeError', () => {
+        if (engine.readyState === 'open') {
+          socket.disconnect().connect();
+        }
+      }),
+    );
+  });
+
   return {
     connect: () => socket.connect(),
     disconnect: () => socket.disconnect(),
