@@ -30,6 +30,11 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone applies a switch's thumbColor in both states. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 /* A phone keeps the layout of a covered screen, and with it a list's scroll position. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
