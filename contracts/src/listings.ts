@@ -61,6 +61,14 @@ const reactionSchema = z.object({
   value: reactionValueSchema.nullable(),
 });
 
+const reactionPageSchema = z.object({
+  reactions: z.array(reactionSchema),
+  /** The `afterRevision` of the next request. */
+  revision: countSchema,
+  hasMore: z.boolean(),
+});
+export type ReactionPage = z.infer<typeof reactionPageSchema>;
+
 /** One listing, or a cluster of `listingCount` listings inside `bbox`. */
 const mapPinSchema = z.object({
   lat: z.number(),
@@ -177,8 +185,13 @@ export const listingEndpoints = {
     url: '/reactions',
     access: 'client',
     schema: {
-      summary: "List the client's reactions",
-      response: {200: z.object({reactions: z.array(reactionSchema)})},
+      summary:
+        "List the client's reactions that were set or cleared after a revision, oldest change first",
+      querystring: z.object({
+        afterRevision: queryIntegerSchema.default(0),
+        limit: queryIntegerSchema.min(1).max(200).default(200),
+      }),
+      response: {200: reactionPageSchema},
     },
   },
   getFeed: {

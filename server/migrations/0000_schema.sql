@@ -39,6 +39,14 @@ CREATE TABLE "activity_events" (
 	"at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "board_homes" (
+	"collaboration_id" uuid NOT NULL,
+	"listing_id" text NOT NULL,
+	"score" integer NOT NULL,
+	"last_sequence_number" integer NOT NULL,
+	CONSTRAINT "board_homes_collaboration_id_listing_id_pk" PRIMARY KEY("collaboration_id","listing_id")
+);
+--> statement-breakpoint
 CREATE TABLE "board_items" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"collaboration_id" uuid NOT NULL,
@@ -124,6 +132,7 @@ CREATE TABLE "listings" (
 	"address" text NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
+	"longitude_band" integer GENERATED ALWAYS AS (floor(lng)) STORED,
 	"beds" integer,
 	"baths" double precision,
 	"sqft" integer,
@@ -193,9 +202,10 @@ CREATE TABLE "listing_areas" (
 CREATE TABLE "reactions" (
 	"user_id" uuid NOT NULL,
 	"listing_id" text NOT NULL,
-	"value" text NOT NULL,
+	"value" text,
 	"source" text NOT NULL,
 	"feedback_item_id" uuid,
+	"revision" integer NOT NULL,
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "reactions_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
 );
@@ -228,6 +238,7 @@ ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_f
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_homes" ADD CONSTRAINT "board_homes_collaboration_id_collaborations_id_fk" FOREIGN KEY ("collaboration_id") REFERENCES "public"."collaborations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "board_items" ADD CONSTRAINT "board_items_collaboration_id_collaborations_id_fk" FOREIGN KEY ("collaboration_id") REFERENCES "public"."collaborations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "board_items" ADD CONSTRAINT "board_items_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "board_items" ADD CONSTRAINT "board_items_media_key_media_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -255,10 +266,11 @@ CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> state
 CREATE UNIQUE INDEX "users_email_key" ON "users" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_oidc_identity_key" ON "users" USING btree ("oidc_issuer","oidc_subject");--> statement-breakpoint
 CREATE INDEX "activity_events_contact_idx" ON "activity_events" USING btree ("contact_id","at","id");--> statement-breakpoint
+CREATE INDEX "board_homes_order_idx" ON "board_homes" USING btree ("collaboration_id","score","last_sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "board_items_sequence_key" ON "board_items" USING btree ("collaboration_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "board_items_revision_idx" ON "board_items" USING btree ("collaboration_id","revision");--> statement-breakpoint
 CREATE INDEX "board_items_kind_idx" ON "board_items" USING btree ("collaboration_id","kind","sequence_number") WHERE "board_items"."kind" <> 'message';--> statement-breakpoint
-CREATE INDEX "board_items_listing_idx" ON "board_items" USING btree ("collaboration_id","listing_id","sequence_number","reaction_value") WHERE "board_items"."listing_id" is not null;--> statement-breakpoint
+CREATE INDEX "board_items_listing_idx" ON "board_items" USING btree ("collaboration_id","listing_id","sequence_number") WHERE "board_items"."listing_id" is not null;--> statement-breakpoint
 CREATE INDEX "board_items_share_idx" ON "board_items" USING btree ("collaboration_id","created_at","listing_id") WHERE "board_items"."kind" = 'listing';--> statement-breakpoint
 CREATE INDEX "board_items_media_idx" ON "board_items" USING btree ("media_key") WHERE "board_items"."media_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "collaborations_open_contact_key" ON "collaborations" USING btree ("contact_id") WHERE "collaborations"."deleted_at" is null;--> statement-breakpoint
@@ -270,6 +282,7 @@ CREATE UNIQUE INDEX "contacts_email_key" ON "contacts" USING btree ("agent_id","
 CREATE UNIQUE INDEX "contacts_phone_key" ON "contacts" USING btree ("agent_id","phone");--> statement-breakpoint
 CREATE INDEX "contacts_name_idx" ON "contacts" USING btree ("agent_id","folded_name","id");--> statement-breakpoint
 CREATE INDEX "listings_recency_idx" ON "listings" USING btree ("updated_at","id","price","beds","baths","lat","lng","type","status") WHERE "listings"."is_available";--> statement-breakpoint
+CREATE INDEX "listings_band_recency_idx" ON "listings" USING btree ("longitude_band","updated_at","id","price","beds","baths","lat","lng","type","status") WHERE "listings"."is_available";--> statement-breakpoint
 CREATE INDEX "listings_position_idx" ON "listings" USING btree ("lat","lng","price","beds","baths","type","status","updated_at","id") WHERE "listings"."is_available";--> statement-breakpoint
 CREATE INDEX "listings_address_idx" ON "listings" USING btree ("address_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "listings_mls_idx" ON "listings" USING btree ("mls_key");--> statement-breakpoint
@@ -278,6 +291,7 @@ CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id")
 CREATE INDEX "gazetteer_places_search_idx" ON "gazetteer_places" USING btree ("search_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "listing_areas_search_idx" ON "listing_areas" USING btree ("search_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "listing_areas_size_idx" ON "listing_areas" USING btree ("kind","listing_count");--> statement-breakpoint
+CREATE UNIQUE INDEX "reactions_revision_key" ON "reactions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "saved_searches_owner_idx" ON "saved_searches" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "saved_searches_collaboration_idx" ON "saved_searches" USING btree ("collaboration_id");--> statement-breakpoint
 CREATE INDEX "voice_notes_contact_idx" ON "voice_notes" USING btree ("contact_id");--> statement-breakpoint

@@ -36,14 +36,16 @@ export async function createUnreadBoard(server, texts, members) {
 }
 
 export async function insertFeedback(server, board, listingId, reactionValue) {
-  return insertBoardItem(server.database, {
-    id: randomUUID(),
-    collaborationId: board.id,
-    authorId: board.client.id,
-    kind: 'feedback',
-    listingId,
-    reactionValue,
-  });
+  return server.database.transaction(transaction =>
+    insertBoardItem(transaction, {
+      id: randomUUID(),
+      collaborationId: board.id,
+      authorId: board.client.id,
+      kind: 'feedback',
+      listingId,
+      reactionValue,
+    }),
+  );
 }
 
 export function getItemParams({id, collaborationId}) {

@@ -1,10 +1,15 @@
 import {selectReaction, setReaction} from '@core/sync';
 import {endpoints} from '@porchnote/contracts';
 import {expect, test} from 'vitest';
+import {reactions} from '../../server/src/database/schema';
 import {listItems} from '../support/boardActions';
-import {createListing, createSession} from '../support/fixtures';
+import {createBoard, createListing, createSession} from '../support/fixtures';
 import {startTestServer} from '../support/testServer';
-import {answerWithError, dropResponse} from './support/faultProxy';
+import {
+  answerWithError,
+  dropResponse,
+  holdResponse,
+} from './support/faultProxy';
 import {startPhone} from './support/phone';
 import {openClientBoard} from './support/scenario';
 
@@ -20,6 +25,13 @@ function setReactionValue(phone, board, value) {
   });
 }
 
+function setServerReaction({client}, value) {
+  return client.callEndpoint(endpoints.setReaction, {
+    params: {listingId},
+    body: {value, source: 'feed'},
+  });
+}
+
 test('a like that is cleared offline leaves no reaction although a request is repeated', async () => {
   const {board, phone} = await openClientBoard(server);
   phone.setOnline(false);
@@ -32,6 +44,8 @@ test('a like that is cleared offline leaves no reaction although a request is re
 
   expect(await board.client.callEndpoint(endpoints.listReactions)).toEqual({
     reactions: [],
+    revision: 0,
+    hasMore: false,
   });
   expect(await listItems(board.agent, board, {kind: 'feedback'})).toMatchObject(
     {items: []},
@@ -73,4 +87,56 @@ test("a reaction reaches the user's other phone", async () => {
   await expect
     .poll(() => otherPhone.select(selectReaction, listingId))
     .toBe('like');
+});
+
+test('a reaction that was cleared while the phone was offline is cleared on connect', async () => {
+  const {board, phone} = await openClientBoard(server);
+  await setServerReaction(board, 'like');
+  await expect.poll(() => phone.select(selectReaction, listingId)).toBe('like');
+  phone.setOnline(false);
+  await setServerReaction(board, null);
+
+  phone.setOnline(true);
+
+  await expect.poll(() => phone.select(selectReaction, listingId)).toBeNull();
+});
+
+test("another phone's change is fetched again after a delayed response overwrote it", async () => {
+  const {board, phone} = await openClientBoard(server);
+  const fault = holdResponse();
+  phone.proxy.injectFaults('setReaction', fault);
+  await setReactionValue(phone, board, 'like');
+  await fault.held;
+  await setServerReaction(board, 'dislike');
+  await expect.poll(() => phone.sync.getState().reactions.revision).toBe(2);
+  fault.release();
+  await phone.waitForEmptyQueue();
+
+  await phone.restartApp();
+
+  await expect
+    .poll(() => phone.select(selectReaction, listingId))
+    .toBe('dislike');
+});
+
+test('a new phone loads every page of reactions', async () => {
+  const {client} = await createBoard(server);
+  const listings = await Promise.all(
+    Array.from({length: 201}, () => createListing(server)),
+  );
+  await server.database.insert(reactions).values(
+    listings.map(({id}, index) => ({
+      userId: client.id,
+      listingId: id,
+      value: 'like' as const,
+      source: 'feed' as const,
+      revision: index + 1,
+    })),
+  );
+
+  const phone = await startPhone(server, client);
+
+  await expect
+    .poll(() => listings.map(({id}) => phone.select(selectReaction, id)))
+    .toEqual(listings.map(() => 'like'));
 });

@@ -96,6 +96,36 @@ test('a home whose items are all deleted is not listed', async () => {
   expect(await listHomes(board)).toEqual([]);
 });
 
+test('deleting the latest mention restores the earlier order', async () => {
+  const board = await createBoard(server);
+  await shareListing(board, 'alder');
+  await shareListing(board, 'birch');
+
+  await deleteItem(board.agent, await shareListing(board, 'alder'));
+
+  expect(await listHomes(board)).toMatchObject([
+    {listingId: 'birch'},
+    {listingId: 'alder'},
+  ]);
+});
+
+test.each(['dislike', null] as const)(
+  'a home shows a reaction that changes from like to %s',
+  async reactionValue => {
+    const board = await createBoard(server);
+    await shareListing(board, 'alder');
+
+    for (const value of ['like', reactionValue] as const) {
+      await board.client.callEndpoint(endpoints.setReaction, {
+        params: {listingId: 'alder'},
+        body: {value, source: 'board'},
+      });
+    }
+
+    expect(await listHomes(board)).toMatchObject([{reactionValue}]);
+  },
+);
+
 test("a reaction on another agent's board is not shown", async () => {
   const board = await createBoard(server);
   const otherBoard = await createBoard(server, {client: board.client});

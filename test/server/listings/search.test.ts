@@ -61,6 +61,24 @@ test('results are sorted newest first', async () => {
   expect((await searchListings({})).ids).toEqual(['a', 'b']);
 });
 
+test('pages are sorted across the degrees of longitude that bbox touches', async () => {
+  const updatedAt = '2025-01-01T00:00:00.000Z';
+  const longitudes = {a: -122.1, b: -121.9, c: -121.8, d: -122.2};
+  for (const [id, lng] of Object.entries(longitudes)) {
+    await createListing(server, {id, lng, updatedAt});
+  }
+  const querystring = {bbox: [-122.5, 47, -121.5, 48], limit: 2};
+
+  const firstPage = await searchListings(querystring);
+  const secondPage = await searchListings({
+    ...querystring,
+    cursor: firstPage.nextCursor,
+  });
+
+  expect(firstPage.ids).toEqual(['d', 'c']);
+  expect(secondPage).toEqual({ids: ['b', 'a'], nextCursor: null});
+});
+
 test('paging through equal timestamps is not shifted by a new listing', async () => {
   for (const id of 'abc') {
     await createListing(server, {id, updatedAt: '2025-01-01T00:00:00.000Z'});

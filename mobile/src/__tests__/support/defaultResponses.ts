@@ -21,7 +21,7 @@ export const DEFAULT_RESPONSES = {
   listContactTags: {tags: []},
   listMapPins: {pins: []},
   listNotifications: {notifications: [], nextCursor: null},
-  listReactions: {reactions: []},
+  listReactions: {reactions: [], revision: 0, hasMore: false},
   listSavedSearches: {savedSearches: []},
   listVoiceNotes: {voiceNotes: []},
   recordListingActivity: null,

@@ -58,12 +58,7 @@ export const boardItems = pgTable(
       .on(table.collaborationId, table.kind, table.sequenceNumber)
       .where(sql`${table.kind} <> 'message'`),
     index('board_items_listing_idx')
-      .on(
-        table.collaborationId,
-        table.listingId,
-        table.sequenceNumber,
-        table.reactionValue,
-      )
+      .on(table.collaborationId, table.listingId, table.sequenceNumber)
       .where(isNotNull(table.listingId)),
     index('board_items_share_idx')
       .on(table.collaborationId, table.createdAt, table.listingId)

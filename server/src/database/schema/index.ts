@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './activityEvents';
+export * from './boardHomes';
 export * from './boardItems';
 export * from './collaborations';
 export * from './columns';

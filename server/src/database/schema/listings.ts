@@ -22,6 +22,8 @@ export const listings = pgTable(
     address: text().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
+    /** A column and not an index expression, because the planner ignores the statistics of a partial index. */
+    longitudeBand: integer().generatedAlwaysAs(sql`floor(lng)`),
     beds: integer(),
     baths: doublePrecision(),
     sqft: integer(),
@@ -47,12 +49,16 @@ export const listings = pgTable(
     updatedAt: isoTimestamp().notNull().default(NOW),
   },
   table => {
-    // Both search indexes hold every filtered column, so that any search is an index-only scan.
+    // All search indexes hold every filtered column, so that any search is an index-only scan.
     // Numbers precede text where possible, because a column after a variable-width one is slower to read.
     const {id, updatedAt, lat, lng, price, beds, baths, type, status} = table;
+    const filteredColumns = [price, beds, baths, lat, lng, type, status];
     return [
       index('listings_recency_idx')
-        .on(updatedAt, id, price, beds, baths, lat, lng, type, status)
+        .on(updatedAt, id, ...filteredColumns)
+        .where(sql`${table.isAvailable}`),
+      index('listings_band_recency_idx')
+        .on(table.longitudeBand, updatedAt, id, ...filteredColumns)
         .where(sql`${table.isAvailable}`),
       index('listings_position_idx')
         .on(lat, lng, price, beds, baths, type, status, updatedAt, id)

@@ -1,9 +1,9 @@
 import type {BoardHome, BoardHomePage} from '@porchnote/contracts';
-import {inArray, isNotNull, sql} from 'drizzle-orm';
+import {and, eq, inArray, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {QueryExecutor} from '../../database/connection';
 import {createPage, parseCursor} from '../../database/pagination';
-import {BOARD_ITEM_JSON, boardItems} from '../../database/schema';
+import {BOARD_ITEM_JSON, boardHomes} from '../../database/schema';
 import {requireRow} from '../../errors';
 import {isOpenBoardOf} from '../collaborations/membership';
 import type {BoardRequest} from './snapshot';
@@ -26,29 +26,23 @@ export async function listHomes(
   {userId, collaborationId, cursor, limit, listingIds}: HomesRequest,
 ): Promise<BoardHomePage> {
   const sortKey = parseCursor(cursor, SORT_KEY_SCHEMA);
-  const isRequested = listingIds
-    ? inArray(boardItems.listingId, listingIds)
-    : isNotNull(boardItems.listingId);
-  // `homes` reads only board_items_listing_idx. A home has at most one undeleted feedback item.
+  const isRequested = and(
+    eq(boardHomes.collaborationId, collaborationId),
+    listingIds && inArray(boardHomes.listingId, listingIds),
+  );
   const {rows} = await executor.execute<HomesRow>(sql`
-    with homes as (
-      select listing_id, max(sequence_number) as last_mention,
-        coalesce(max(case reaction_value when 'like' then 1 when 'dislike' then -1 end), 0) as score
-      from board_items
-      where collaboration_id = ${collaborationId} and ${isRequested}
-      group by listing_id
-    ), page as (
-      select * from homes
-      ${sortKey && sql`where (score, last_mention) < ${sortKey}`}
-      order by score desc, last_mention desc
+    with page as (
+      select * from board_homes
+      where ${and(isRequested, sortKey && sql`(score, last_sequence_number) < ${sortKey}`)}
+      order by score desc, last_sequence_number desc
       limit ${limit + 1}
     ), counts as (
       select count(*)::integer as "homeCount", count(*) filter (where score = 1)::integer as "likedCount"
-      from homes
+      from board_homes where ${isRequested}
     )
     select counts.*, array_to_json(array(
       select json_build_object(
-        'sortKey', array[score, last_mention],
+        'sortKey', array[score, last_sequence_number],
         'home', json_build_object(
           'listingId', page.listing_id,
           'reactionValue', case score when 1 then 'like' when -1 then 'dislike' end,
@@ -59,7 +53,7 @@ export async function listHomes(
           )
         )
       )
-      from page order by score desc, last_mention desc
+      from page order by score desc, last_sequence_number desc
     )) as entries
     from collaborations, counts
     where collaborations.id = ${collaborationId} and ${isOpenBoardOf(userId)}`);

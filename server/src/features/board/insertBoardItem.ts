@@ -9,6 +9,7 @@ import {PUSH_JSON, type Push} from '../notifications/pushes';
 import type {BoardChange} from './events';
 import {formatNotificationBody, formatSearchText} from './itemText';
 import {memoizeStatement} from './memoizeStatement';
+import {refreshBoardHome} from './refreshBoardHome';
 
 export const EMPTY_ITEM_CONTENT = {
   text: null,
@@ -117,6 +118,7 @@ const getInsertStatement = memoizeStatement(executor =>
 /**
  * Stores an item with the board's counters and the recipient's notification. Returns undefined, and
  * changes nothing, if `values.id` exists or the author is not a member of an open board.
+ * With a `values.listingId`, `executor` must be a transaction.
  */
 export async function insertBoardItem(
   executor: QueryExecutor,
@@ -128,5 +130,8 @@ export async function insertBoardItem(
     searchText: formatSearchText(values),
     notificationBody: formatNotificationBody(values),
   });
+  if (change && values.listingId) {
+    await refreshBoardHome(executor, values.collaborationId, values.listingId);
+  }
   return change;
 }

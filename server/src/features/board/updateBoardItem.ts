@@ -15,6 +15,7 @@ import type {BoardChange} from './events';
 import {EMPTY_ITEM_CONTENT} from './insertBoardItem';
 import {formatNotificationBody, formatSearchText} from './itemText';
 import {recountUnreadItems} from './readState';
+import {refreshBoardHome} from './refreshBoardHome';
 
 type ItemKey = Pick<BoardItem, 'id' | 'collaborationId'>;
 
@@ -88,13 +89,17 @@ export function replaceBoardItemText(
 }
 
 /** Erases an item's content. Returns undefined if it is already deleted. The caller checks access. */
-export function deleteBoardItem(
+export async function deleteBoardItem(
   transaction: Transaction,
-  item: ItemKey,
+  item: ItemKey & Pick<BoardItem, 'listingId'>,
 ): Promise<BoardChange | undefined> {
-  return updateBoardItem(transaction, item, {
+  const change = await updateBoardItem(transaction, item, {
     ...EMPTY_ITEM_CONTENT,
     searchText: null,
     deletedAt: NOW,
   });
+  if (change && item.listingId) {
+    await refreshBoardHome(transaction, item.collaborationId, item.listingId);
+  }
+  return change;
 }

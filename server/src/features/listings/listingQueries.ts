@@ -1,6 +1,7 @@
 import {
   listingIdSchema,
   timestampSchema,
+  type BoundingBox,
   type Listing,
   type ListingFilters,
 } from '@porchnote/contracts';
@@ -19,6 +20,8 @@ import {createPage, parseCursor} from '../../database/pagination';
 import {listings} from '../../database/schema';
 import {requireRow} from '../../errors';
 import {matchFilters} from './filterCondition';
+
+const MAX_BANDED_WIDTH_DEGREES = 2;
 
 const LISTING_COLUMNS = {
   id: listings.id,
@@ -112,13 +115,29 @@ export async function loadListingPage(
   };
 }
 
+/** Returns a condition for each whole degree of longitude that `bbox` touches, or undefined if it is wider than a metro area. */
+function matchLongitudeBands([west, , east]: BoundingBox): SQL[] | undefined {
+  if (west > east || east - west > MAX_BANDED_WIDTH_DEGREES) {
+    return undefined;
+  }
+  const firstBand = Math.floor(west);
+  return Array.from({length: Math.floor(east) - firstBand + 1}, (_, index) =>
+    eq(listings.longitudeBand, firstBand + index),
+  );
+}
+
+/** A narrow search scans each of its bands separately, so that a rare match does not cause a scan of all listings. */
 export function searchListings(
   executor: QueryExecutor,
   query: ListingFilters & PageRequest,
 ): Promise<ListingPage> {
+  const bandConditions = query.bbox && matchLongitudeBands(query.bbox);
+  const sortKeyQueries = (bandConditions ?? [sql`true`]).map(isInBand =>
+    selectNewestSortKeys(executor, and(isInBand, matchFilters(query)), query),
+  );
   return loadListingPage(
     executor,
-    selectNewestSortKeys(executor, matchFilters(query), query),
+    sql.join(sortKeyQueries, sql` union all `),
     query.limit,
   );
 }

@@ -12,14 +12,17 @@ import {createMlsKey, createSearchKey} from '../places/searchKey';
 // Keeps an index entry below PostgreSQL's limit of about 2,700 bytes, whatever a record holds.
 const MAX_INDEXED_KEY_LENGTH = 300;
 
-type SyncedRow = Omit<typeof listings.$inferSelect, 'updatedAt'>;
+type SyncedRow = Omit<
+  typeof listings.$inferSelect,
+  'updatedAt' | 'longitudeBand'
+>;
 
 function listSyncedColumns(
   formatColumn: (name: string, sqlType: string) => string,
 ): SQL {
   return sql.raw(
     Object.entries(getTableColumns(listings))
-      .filter(([name]) => name !== 'updatedAt')
+      .filter(([name, column]) => name !== 'updatedAt' && !column.generated)
       .map(([name, column]) => formatColumn(name, column.getSQLType()))
       .join(', '),
   );

@@ -1,9 +1,8 @@
 import {endpoints} from '@porchnote/contracts';
-import {desc, eq} from 'drizzle-orm';
 import type {HttpServer, ServerContext} from '../../context';
-import {reactions} from '../../database/schema';
 import {getRequestPlatform} from '../../plugins/authentication';
 import {publishBoardChange} from '../board/events';
+import {listReactions} from './listReactions';
 import {setReaction} from './setReaction';
 
 export function registerReactionRoutes(
@@ -33,12 +32,7 @@ export function registerReactionRoutes(
 
   api.route({
     ...endpoints.listReactions,
-    handler: async ({session}) => ({
-      reactions: await database
-        .select({listingId: reactions.listingId, value: reactions.value})
-        .from(reactions)
-        .where(eq(reactions.userId, session.userId))
-        .orderBy(desc(reactions.updatedAt)),
-    }),
+    handler: ({session, query}) =>
+      listReactions(database, session.userId, query),
   });
 }

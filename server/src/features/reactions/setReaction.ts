@@ -4,9 +4,15 @@ import type {
   ReactionSource,
   ReactionValue,
 } from '@porchnote/contracts';
-import {and, eq, type SQL} from 'drizzle-orm';
+import {and, eq, sql, type SQL} from 'drizzle-orm';
 import type {Transaction} from '../../database/connection';
-import {boardItems, listings, reactions, users} from '../../database/schema';
+import {
+  boardItems,
+  listings,
+  NOW,
+  reactions,
+  users,
+} from '../../database/schema';
 import {requireRow} from '../../errors';
 import {recordActivity} from '../activity/recordActivity';
 import type {BoardChange} from '../board/events';
@@ -104,18 +110,22 @@ export async function setReaction(
   }
   const deletion =
     current.feedbackItem &&
-    (await deleteBoardItem(transaction, current.feedbackItem));
+    (await deleteBoardItem(transaction, {...current.feedbackItem, listingId}));
   const insertion = value && (await postFeedbackItem(transaction, request));
 
-  await transaction.delete(reactions).where(isReactionRow(request));
-  if (value) {
-    await transaction.insert(reactions).values({
-      userId,
-      listingId,
-      value,
-      source,
-      feedbackItemId: insertion?.item.id,
+  const changes = {
+    value,
+    source,
+    feedbackItemId: insertion?.item.id ?? null,
+    revision: sql`(select coalesce(max(revision), 0) + 1 from reactions where user_id = ${userId})`,
+    updatedAt: NOW,
+  };
+  await transaction
+    .insert(reactions)
+    .values({userId, listingId, ...changes})
+    .onConflictDoUpdate({
+      target: [reactions.userId, reactions.listingId],
+      set: changes,
     });
-  }
   return [deletion, insertion].flatMap(change => change ?? []);
 }

@@ -61,7 +61,11 @@ test('a client with several boards picks the one that gets the feedback', async 
 test('a second tap clears the reaction without asking for a board', async () => {
   const {server} = await renderClient({
     listCollaborations: TWO_BOARDS,
-    listReactions: {reactions: [{listingId: listing.id, value: 'like'}]},
+    listReactions: {
+      reactions: [{listingId: listing.id, value: 'like'}],
+      revision: 1,
+      hasMore: false,
+    },
   });
   await screen.findByRole('button', {name: 'Like', selected: true});
   await pressControl('Like');

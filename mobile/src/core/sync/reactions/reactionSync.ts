@@ -6,6 +6,7 @@ import {appendEntry, removeEntries} from '../queue/queueStorage';
 import type {SyncContext} from '../syncContext';
 import type {SyncState} from '../syncState';
 import {
+  EMPTY_REACTIONS,
   replaceReactions,
   selectConfirmedReactions,
   type ConfirmedReactions,
@@ -32,7 +33,7 @@ export function selectReaction(
     .at(-1);
   return pendingEntry
     ? pendingEntry.value
-    : (selectConfirmedReactions(state)[listingId] ?? null);
+    : (selectConfirmedReactions(state).values[listingId] ?? null);
 }
 
 export function setReaction(
@@ -61,7 +62,8 @@ function saveReactions(
 export async function restoreReactions(sync: SyncContext): Promise<void> {
   sync.dispatch(
     replaceReactions(
-      (await sync.storage.readCache<ConfirmedReactions>(CACHE_KEY)) ?? {},
+      (await sync.storage.readCache<ConfirmedReactions>(CACHE_KEY)) ??
+        EMPTY_REACTIONS,
     ),
   );
 }
@@ -70,29 +72,39 @@ export async function deliverReaction(
   sync: SyncContext,
   {listingId, value, source, collaborationId}: ReactionChange,
 ): Promise<void> {
+  // Another phone's later change may be fetched before this response arrives. Restoring `revision` fetches it again.
+  const {revision} = selectConfirmedReactions(sync.getState());
   await sync.api.callEndpoint(endpoints.setReaction, {
     params: {listingId},
     body: {value, source, collaborationId},
   });
+  const {values} = selectConfirmedReactions(sync.getState());
   await saveReactions(sync, {
-    ...selectConfirmedReactions(sync.getState()),
-    [listingId]: value,
+    values: {...values, [listingId]: value},
+    revision,
   });
 }
 
 async function fetchReactions(sync: SyncContext): Promise<void> {
   const initialReactions = selectConfirmedReactions(sync.getState());
-  const {reactions} = await sync.api.callEndpoint(endpoints.listReactions, {});
+  const {reactions, revision, hasMore} = await sync.api.callEndpoint(
+    endpoints.listReactions,
+    {querystring: {afterRevision: initialReactions.revision}},
+  );
   const mayBeStale =
     selectConfirmedReactions(sync.getState()) !== initialReactions;
-  await (mayBeStale
-    ? fetchReactions(sync)
-    : saveReactions(
-        sync,
-        Object.fromEntries(
-          reactions.map(({listingId, value}) => [listingId, value]),
-        ),
-      ));
+  if (!mayBeStale && reactions.length > 0) {
+    const changedValues = Object.fromEntries(
+      reactions.map(({listingId, value}) => [listingId, value]),
+    );
+    await saveReactions(sync, {
+      values: {...initialReactions.values, ...changedValues},
+      revision,
+    });
+  }
+  if (mayBeStale || hasMore) {
+    await fetchReactions(sync);
+  }
 }
 
 export async function refreshReactions(sync: SyncContext): Promise<void> {
