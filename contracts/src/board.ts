@@ -17,6 +17,7 @@ import {mediaDetailsSchema} from './media';
 export const MAX_MESSAGE_LENGTH = 10_000;
 export const MAX_CATCH_UP_REVISIONS = 500;
 export const MAX_HOME_BATCH_SIZE = 50;
+export const MAX_ITEM_BATCH_SIZE = 50;
 
 const boardItemKindSchema = z.enum([
   'message',
@@ -165,6 +166,21 @@ export const boardEndpoints = {
       summary: 'Get an item',
       params: itemParamsSchema,
       response: {200: boardItemSchema},
+    },
+  },
+  getBoardItemBatch: {
+    method: 'GET',
+    url: '/collaborations/:collaborationId/item-batch',
+    access: 'user',
+    schema: {
+      summary: 'Get items by id; one that is not on this board is left out',
+      params: collaborationParamsSchema,
+      querystring: z.object({
+        itemIds: createCommaSeparatedSchema(
+          z.array(idSchema).max(MAX_ITEM_BATCH_SIZE),
+        ),
+      }),
+      response: {200: boardChangesSchema},
     },
   },
   editBoardItem: {

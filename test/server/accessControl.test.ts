@@ -32,6 +32,7 @@ const EXPECTED_STATUSES = {
   listBoardItems: [401, 404, 404, 200, 200],
   listBoardChanges: [401, 404, 404, 200, 200],
   getBoardItem: [401, 404, 404, 200, 200],
+  getBoardItemBatch: [401, 404, 404, 200, 200],
   editBoardItem: [401, 404, 404, 403, 200],
   deleteBoardItem: [401, 404, 404, 403, 200],
   setReadCursor: [401, 404, 404, 204, 204],

@@ -87,6 +87,7 @@ export async function createScenario(server) {
         afterRevision: 0,
         collaborationId: board.id,
         ids: listing.id,
+        itemIds: searchItem.id,
         kind: 'file',
       },
       body: createBodies(voiceNote.audioKey)[endpointName],

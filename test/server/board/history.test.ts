@@ -140,3 +140,21 @@ describe('one item', () => {
     ).toEqual(item);
   });
 });
+
+test('a batch holds only the requested items of its own board', async () => {
+  const board = await createBoard(server);
+  const otherBoard = await createBoard(server);
+  const [first, , third] = await postMessages(board.agent, board, [
+    '1',
+    '2',
+    '3',
+  ]);
+  const otherItem = await postItem(otherBoard.agent, otherBoard);
+
+  const {items} = await board.client.callEndpoint(endpoints.getBoardItemBatch, {
+    params: board.params,
+    querystring: {itemIds: [third.id, otherItem.id, first.id]},
+  });
+
+  expect(items).toEqual([first, third]);
+});

@@ -6,7 +6,7 @@ import {
   type BoardItemKind,
   type BoardPage,
 } from '@porchnote/contracts';
-import {and, desc, eq, isNull, lt, sql} from 'drizzle-orm';
+import {and, desc, eq, inArray, isNull, lt, sql} from 'drizzle-orm';
 import type {QueryExecutor} from '../../database/connection';
 import {boardItems, collaborations} from '../../database/schema';
 import {ApiError, requireRow} from '../../errors';
@@ -130,4 +130,11 @@ export async function getBoardItem(
     eq(boardItems.id, request.itemId),
   );
   return requireRow(items[0], `Item ${request.itemId}`);
+}
+
+export function getItemBatch(
+  executor: QueryExecutor,
+  request: BoardRequest & {itemIds: string[]},
+): Promise<BoardChanges> {
+  return findItems(executor, request, inArray(boardItems.id, request.itemIds));
 }

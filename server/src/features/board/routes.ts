@@ -7,6 +7,7 @@ import {listHomes} from './homes';
 import {postItem} from './postItem';
 import {
   getBoardItem,
+  getItemBatch,
   getTimelinePageJson,
   listChangedItems,
   searchItems,
@@ -53,6 +54,12 @@ export function registerBoardRoutes(
     ...endpoints.getBoardItem,
     handler: ({session: {userId}, params}) =>
       getBoardItem(database, {userId, ...params}),
+  });
+
+  api.route({
+    ...endpoints.getBoardItemBatch,
+    handler: ({session: {userId}, params, query}) =>
+      getItemBatch(database, {userId, ...params, ...query}),
   });
 
   api.route({

@@ -167,10 +167,30 @@ describe('replies', () => {
     ]);
   });
 
+  test('replies load their originals in one request', async () => {
+    const items = buildMessages(200);
+    items[198].replyToItemId = items[38].id;
+    items[199].replyToItemId = items[39].id;
+    const {server} = await renderBoard({
+      items,
+      responses: {
+        getBoardItemBatch: {items: items.slice(38, 40), boardRevision: 200},
+      },
+    });
+
+    await screen.findByText('Message 39');
+    await screen.findByText('Message 40');
+
+    expect(server.getRequests('getBoardItemBatch')).toHaveLength(1);
+  });
+
   test('an original outside the loaded range opens among read-only neighbors', async () => {
     const items = buildMessages(200);
     items[199].replyToItemId = items[39].id;
-    await renderBoard({items, responses: {getBoardItem: items[39]}});
+    await renderBoard({
+      items,
+      responses: {getBoardItemBatch: {items: [items[39]], boardRevision: 200}},
+    });
 
     await pressButton(/Message 40/);
 

@@ -58,7 +58,7 @@ export function refreshDependentData(
 
   invalidateEndpoint(queryClient, endpoints.listBoardItems, request);
   if (changedItems.some(item => item.editedAt ?? item.deletedAt)) {
-    invalidateEndpoint(queryClient, endpoints.getBoardItem, request);
+    invalidateEndpoint(queryClient, endpoints.getBoardItemBatch, request);
   }
   if (kinds.has('listing') || kinds.has('note') || kinds.has('feedback')) {
     invalidateEndpoint(queryClient, endpoints.listBoardHomes, request);

@@ -6,30 +6,22 @@ import {
   type ReactionValue,
 } from '@porchnote/contracts';
 import {weakMapMemoize} from '@reduxjs/toolkit';
+import {createBatchLoader} from '@shared/utils/createBatchLoader';
 import {useQuery} from '@tanstack/react-query';
-import DataLoader from 'dataloader';
-
-// FlashList mounts its first rows over several frames.
-const BATCH_WINDOW_MS = 40;
 
 const getReactionLoader = weakMapMemoize(
   (api: ApiClient, collaborationId: string) =>
-    new DataLoader<string, ReactionValue | null>(
+    createBatchLoader<ReactionValue | null>(
+      MAX_HOME_BATCH_SIZE,
       async listingIds => {
         const {homes} = await api.callEndpoint(endpoints.listBoardHomes, {
           params: {collaborationId},
-          querystring: {listingIds: [...listingIds], limit: listingIds.length},
+          querystring: {listingIds, limit: listingIds.length},
         });
         return listingIds.map(
           id =>
             homes.find(home => home.listingId === id)?.reactionValue ?? null,
         );
-      },
-      {
-        cache: false,
-        maxBatchSize: MAX_HOME_BATCH_SIZE,
-        batchScheduleFn: dispatchBatch =>
-          setTimeout(dispatchBatch, BATCH_WINDOW_MS),
       },
     ),
 );

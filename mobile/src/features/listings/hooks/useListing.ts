@@ -4,46 +4,23 @@ import {
   MAX_LISTING_PAGE_SIZE,
   type Listing,
 } from '@porchnote/contracts';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {createBatchLoader} from '@shared/utils/createBatchLoader';
 import {
   useQuery,
   type QueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import DataLoader from 'dataloader';
 
-// FlashList mounts its first rows over several frames.
-const BATCH_WINDOW_MS = 40;
-
-type ListingLoader = DataLoader<string, Listing | null>;
-
-const loadersByApi = new WeakMap<ApiClient, ListingLoader>();
-
-function createListingLoader(api: ApiClient): ListingLoader {
-  return new DataLoader(
-    async ids => {
-      const {listings} = await api.callEndpoint(endpoints.getListingBatch, {
-        querystring: {ids: [...ids]},
-      });
-      return ids.map(id => listings.find(listing => listing.id === id) ?? null);
-    },
-    {
-      cache: false,
-      maxBatchSize: MAX_LISTING_PAGE_SIZE,
-      batchScheduleFn: dispatchBatch =>
-        setTimeout(dispatchBatch, BATCH_WINDOW_MS),
-    },
-  );
-}
-
-function loadListing(
-  api: ApiClient,
-  listingId: string,
-): Promise<Listing | null> {
-  const loader = loadersByApi.get(api) ?? createListingLoader(api);
-  loadersByApi.set(api, loader);
-  return loader.load(listingId);
-}
+const getListingLoader = weakMapMemoize((api: ApiClient) =>
+  createBatchLoader<Listing | null>(MAX_LISTING_PAGE_SIZE, async ids => {
+    const {listings} = await api.callEndpoint(endpoints.getListingBatch, {
+      querystring: {ids},
+    });
+    return ids.map(id => listings.find(listing => listing.id === id) ?? null);
+  }),
+);
 
 function getListingKey(listingId: string): QueryKey {
   return getQueryKey(endpoints.getListing, {params: {listingId}});
@@ -59,6 +36,6 @@ export function useListing(listingId: string): UseQueryResult<Listing | null> {
   const api = useApi();
   return useQuery({
     queryKey: getListingKey(listingId),
-    queryFn: () => loadListing(api, listingId),
+    queryFn: () => getListingLoader(api).load(listingId),
   });
 }
