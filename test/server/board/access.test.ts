@@ -35,7 +35,7 @@ async function getStatus(user, endpointName, targetItem) {
   };
   const {status} = await user.sendRequest(endpoint, {
     params: getItemParams(targetItem),
-    querystring: {afterRevision: 0, itemIds: [item.id]},
+    querystring: {afterRevision: 0, itemIds: [targetItem.id]},
     body: endpoint.schema.body && body,
   });
   return status;
