@@ -5,7 +5,7 @@ import type {Mutex} from '@shared/utils/concurrency';
 
 const CACHE_PREFIX = 'cache/';
 /** Raise it when the shape of a cached value changes: older caches are then ignored and fetched again. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 1;
 
 /**
  * One user's JSON values. A record exists only on this phone and is never evicted.
