@@ -4,3 +4,4 @@ export {buildErrorResponse} from './contractValidation';
 export {renderApp, SERVER_URL} from './renderApp';
 export {createTestDevice} from './testDevice';
 export {enterText, fillFields, pressControl} from './userActions';
+export {renderAppHook} from './renderAppHook';

@@ -1,5 +1,6 @@
+import {useBoardItem} from '@features/board/hooks/useBoardItem';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AGENT_ID, BOARD_ID, CLIENT_ID} from '../../support';
+import {AGENT_ID, BOARD_ID, CLIENT_ID, renderAppHook} from '../../support';
 import {
   buildItems,
   buildMessages,
@@ -167,20 +168,20 @@ describe('replies', () => {
     ]);
   });
 
-  test('replies load their originals in one request', async () => {
+  test('originals that mount together are loaded by one request', async () => {
     const items = buildMessages(200);
-    items[198].replyToItemId = items[38].id;
-    items[199].replyToItemId = items[39].id;
-    const {server} = await renderBoard({
+    const originals = items.slice(38, 40);
+    const {server, runtime} = await renderBoard({
       items,
-      responses: {
-        getBoardItemBatch: {items: items.slice(38, 40), boardRevision: 200},
-      },
+      responses: {getBoardItemBatch: {items: originals, boardRevision: 200}},
     });
 
-    await screen.findByText('Message 39');
-    await screen.findByText('Message 40');
+    const result = renderAppHook(runtime, () => [
+      useBoardItem(BOARD_ID, originals[0].id).data,
+      useBoardItem(BOARD_ID, originals[1].id).data,
+    ]);
 
+    await waitFor(() => expect(result.current).toEqual(originals));
     expect(server.getRequests('getBoardItemBatch')).toHaveLength(1);
   });
 

@@ -1,13 +1,14 @@
+import {useListing} from '@features/listings';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   BOARD_ID,
   buildAgent,
-  buildBoardItem,
   buildClient,
   buildListing,
   enterText,
   pressControl,
   renderApp,
+  renderAppHook,
   SERVER_URL,
 } from '../../support';
 import {
@@ -174,27 +175,17 @@ test('a half-typed mortgage field shows its error only after the blur', async ()
 });
 
 test('listings that mount together are loaded by one request', async () => {
-  const listings = [1, 2, 3].map(number =>
-    buildListing({address: `${number} Fir St`}),
-  );
-  const items = listings.map(({id}, index) =>
-    buildBoardItem({
-      sequenceNumber: index + 1,
-      kind: 'listing',
-      text: null,
-      listingId: id,
-    }),
-  );
-  const {server} = await renderApp({
+  const listings = [buildListing(), buildListing()];
+  const {server, runtime} = await renderApp({
     user: buildAgent(),
-    link: `porchnote://board/${BOARD_ID}`,
-    responses: {
-      listCollaborations: buildBoardList({...FIRST_BOARD, boardRevision: 3}),
-      listBoardItems: {items, boardRevision: 3, hasMore: false},
-      listBoardHomes: createPendingResponse,
-      getListingBatch: {listings},
-    },
+    responses: {getListingBatch: {listings}},
   });
-  await waitFor(() => expect(screen.getAllByText(/Fir St/)).toHaveLength(3));
+
+  const result = renderAppHook(runtime, () => [
+    useListing(listings[0].id).data,
+    useListing(listings[1].id).data,
+  ]);
+
+  await waitFor(() => expect(result.current).toEqual(listings));
   expect(server.getRequests('getListingBatch')).toHaveLength(1);
 });
